@@ -1,0 +1,5 @@
+import type { AccountStatus } from '@diary/protocol';
+
+export interface AccountService {
+  status(): Promise<AccountStatus>;
+}

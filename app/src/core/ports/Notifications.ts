@@ -1,0 +1,10 @@
+export interface LocalNotification {
+  at: number;
+  text: string;
+}
+
+export interface Notifications {
+  requestPermission(): Promise<boolean>;
+  /** Replaces everything that is scheduled. iOS keeps at most 64. */
+  schedule(notifications: LocalNotification[]): Promise<void>;
+}

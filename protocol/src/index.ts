@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './errors';
+export * from './media';
+export * from './paths';

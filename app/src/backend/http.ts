@@ -37,10 +37,10 @@ export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
 export function httpTo(address: string, fetch: Fetch): Http {
   return async (request) => {
-    const reply = await exchange(fetch, address + request.path, request).catch(() => {
+    const reply = await exchange(fetch, address + request.path, request).catch(() => null);
+    if (!reply || !isOurs(reply) || (request.method !== 'HEAD' && isCut(reply))) {
       throw new HttpError(request.signal?.aborted ? 'cancelled' : 'network');
-    });
-    if (!isOurs(reply)) throw new HttpError('network');
+    }
     if (reply.status < 400) return reply;
     throw new HttpError(
       request.method === 'HEAD' ? usualCode(reply.status) : jsonOf(reply, errorBody).code,
@@ -57,7 +57,10 @@ export function withBearer(http: Http, bearer: Bearer): Http {
     try {
       return await send(token);
     } catch (error) {
-      const renewed = refusesToken(error) ? await bearer.renew(token) : null;
+      if (!isRefusal(error, ['unauthorized', 'signed-out', 'account-deleted'])) throw error;
+      const renewed = await bearer.renew(token).catch(() => {
+        throw new HttpError('network');
+      });
       if (renewed === null) throw error;
       return send(renewed);
     }
@@ -71,6 +74,21 @@ export function jsonOf<T>({ bytes }: HttpReply, schema: ZodType<T>): T {
     throw new HttpError('network');
   }
 }
+
+/** The part of a header that matches `pattern`, which in our server's answer there always is. */
+export function headerOf({ headers }: HttpReply, name: string, pattern = /.+/): string {
+  const match = headers.get(name)?.match(pattern);
+  if (!match) throw new HttpError('network');
+  return match[0];
+}
+
+/** For `catch`, where these refusals are an answer and not a failure. */
+export const nullOn =
+  (...codes: ErrorCode[]) =>
+  (error: unknown): null => {
+    if (isRefusal(error, codes)) return null;
+    throw error;
+  };
 
 async function exchange(fetch: Fetch, url: string, request: HttpRequest): Promise<HttpReply> {
   const { method, json, bytes, signal } = request;
@@ -107,10 +125,15 @@ function isOurs({ status, headers }: HttpReply): boolean {
   return type === null ? status === 204 || headers.has('ETag') : OUR_CONTENT.test(type);
 }
 
+/** On Android, Expo's `fetch` gives what it has of a body when the connection drops, with no error. */
+const isCut = ({ status, headers, bytes }: HttpReply) =>
+  status !== 304 &&
+  !headers.has('Content-Encoding') &&
+  bytes.length < Number(headers.get('Content-Length'));
+
 /** The answer to a HEAD has no body to name its code. */
 const usualCode = (status: number) =>
   errorBody.shape.code.options.find((code) => errorStatus[code] === status) ?? 'network';
 
-const refusesToken = (error: unknown) =>
-  error instanceof HttpError &&
-  ['unauthorized', 'signed-out', 'account-deleted'].includes(error.code);
+const isRefusal = (error: unknown, codes: ErrorCode[]) =>
+  error instanceof HttpError && codes.some((code) => code === error.code);

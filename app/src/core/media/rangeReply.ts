@@ -27,10 +27,10 @@ export function rangeReply(
     nextPiece: pieces(source, start, end),
   });
 
-  if (!rangeHeader || !/^bytes=(\d+-\d*|-\d+)$/.test(rangeHeader)) {
-    return reply(200, 0, source.size);
-  }
-  const ranges = parseRange(source.size, rangeHeader);
+  const [oneRange, suffix = 0] = rangeHeader?.match(/^bytes=(?:\d+-\d*|-(\d+))$/) ?? [];
+  // The parser would refuse a suffix longer than the file, which means all of it.
+  if (!oneRange || Number(suffix) > source.size) return reply(200, 0, source.size);
+  const ranges = parseRange(source.size, oneRange);
   const range = typeof ranges === 'number' ? undefined : ranges[0];
   return range
     ? reply(206, range.start, range.end + 1, `${range.start}-${range.end}`)

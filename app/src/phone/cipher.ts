@@ -1,13 +1,19 @@
-import type { createCipheriv, createDecipheriv } from 'node:crypto';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Crypto } from '../core/ports/Crypto';
 
 const ALGORITHM = 'chacha20-poly1305';
 const TAG_BYTES = 16;
 
-export interface NodeStyleCiphers {
-  createCipheriv: typeof createCipheriv;
-  createDecipheriv: typeof createDecipheriv;
+interface Cipher {
+  update(bytes: Uint8Array): Uint8Array;
+  final(): Uint8Array;
+}
+
+type Settings = [typeof ALGORITHM, key: Uint8Array, nonce: Uint8Array, { authTagLength: number }];
+
+interface NodeStyleCiphers {
+  createCipheriv(...settings: Settings): Cipher & { getAuthTag(): Uint8Array };
+  createDecipheriv(...settings: Settings): Cipher & { setAuthTag(tag: Uint8Array): unknown };
 }
 
 /** Over Node's API, which react-native-quick-crypto shares, so that tests run this very code. */

@@ -1,0 +1,41 @@
+import { base64 } from '@scure/base';
+import { createMMKV, deleteMMKV, type Configuration, type MMKV } from 'react-native-mmkv';
+import type { KeyValueStore, Stores } from '../core/ports/Stores';
+
+/** MMKV takes its key as text and reads 32 characters of it, which in base64 hold 24 bytes. */
+const KEY_BYTES = 24;
+
+export function mmkvStores(): Stores {
+  const opened = new Map<string, MMKV>();
+
+  function open(configuration: Configuration): KeyValueStore {
+    // The default strategy answers one damaged bit by discarding every value.
+    const mmkv =
+      opened.get(configuration.id) ??
+      createMMKV({ ...configuration, recoveryStrategy: 'recover-on-error' });
+    opened.set(configuration.id, mmkv);
+    return {
+      get: (key) => mmkv.getString(key),
+      set: (key, value) => mmkv.set(key, value),
+      remove: (key) => void mmkv.remove(key),
+      keys: () => mmkv.getAllKeys(),
+      trim: () => mmkv.trim(),
+    };
+  }
+
+  return {
+    plain: open({ id: 'settings' }),
+    openEncrypted: async (id, key) =>
+      open({
+        id,
+        encryptionType: 'AES-256',
+        encryptionKey: base64.encode(key.subarray(0, KEY_BYTES)),
+      }),
+    async erase(id) {
+      // Deleting an open store frees memory that the library's own listeners go on using.
+      const mmkv = opened.get(id);
+      if (mmkv) mmkv.clearAll();
+      else deleteMMKV(id);
+    },
+  };
+}

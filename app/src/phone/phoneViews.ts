@@ -1,0 +1,5 @@
+import type { Views } from '../screens/views';
+import { CameraView } from './video/CameraView';
+import { PlayerView } from './video/PlayerView';
+
+export const phoneViews: Views = { Camera: CameraView, Player: PlayerView };

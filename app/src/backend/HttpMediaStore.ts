@@ -56,7 +56,8 @@ export class HttpMediaStore implements MediaStore {
 
   async delete(path: string, signal?: AbortSignal): Promise<void> {
     this.notes.forget(path);
-    await this.call(signal, (http) => http({ method: 'DELETE', path: route(path) }));
+    const reply = await this.call(signal, (http) => http({ method: 'DELETE', path: route(path) }));
+    if (reply.status !== 204) throw new MediaError('network');
   }
 
   list(prefix: string, signal?: AbortSignal): Promise<StoredFile[]> {

@@ -58,7 +58,7 @@ describe('another implementation of age', () => {
     async (partBytes) => {
       server.partBytes = partBytes;
       const bytes = noise(partBytes * 4);
-      while (!server.files.has(video)) {
+      for (let attempt = 0; attempt < 10 && !server.files.has(video); attempt++) {
         let parts = 0;
         const onProgress = () => (server.refusesUploads = parts++ ? 'network' : null);
         await store.put(video, fileOf(bytes), onProgress).catch(ignore);

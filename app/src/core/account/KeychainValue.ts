@@ -27,8 +27,8 @@ export class KeychainValue<T> {
     const write = this.lastWrite.then(async () => {
       // Overwritten before it is removed, because iOS does not report a removal that failed.
       await this.keychain.set(this.key, JSON.stringify(value));
-      if (value === null) await this.keychain.remove(this.key);
       runInAction(() => (this.value = value));
+      if (value === null) await this.keychain.remove(this.key);
     });
     this.lastWrite = write.catch(() => {});
     return write;

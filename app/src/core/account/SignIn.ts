@@ -4,7 +4,7 @@ import { computed, makeObservable, observableRef, runInAction } from 'mobx';
 import type { AccountService } from '../ports/AccountService';
 import { AccountError, codeOf, type Secret } from '../ports/AuthService';
 import type { Bearer, Server } from '../ports/Backend';
-import type { MediaStore } from '../ports/MediaStore';
+import { MediaError, type MediaStore } from '../ports/MediaStore';
 import type { Ports } from '../ports/Ports';
 import type { KeyValueStore } from '../ports/Stores';
 import type { Keyholder } from './Keyholder';
@@ -69,7 +69,11 @@ export class SignIn implements Keyholder, Bearer {
   }
 
   media(memory: KeyValueStore): MediaStore {
-    return this.server.media(this, memory);
+    const renew = (rejected: string) =>
+      this.renew(rejected).catch((error) => {
+        throw new MediaError(codeOf(error) === 'unreachable' ? 'network' : 'unavailable');
+      });
+    return this.server.media({ token: () => this.token(), renew }, memory);
   }
 
   token(): string {

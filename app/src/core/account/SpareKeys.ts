@@ -30,6 +30,8 @@ const nameOf = (root: Uint8Array) => `${fingerprint(storeKey(root))}.json`;
  * as long as the diaries do, whatever becomes of the server or the keychain. None names its owner.
  */
 export class SpareKeys {
+  private lastKept: string | null = null;
+
   constructor(private readonly ports: Pick<Ports, 'backend' | 'clock' | 'crypto' | 'files'>) {}
 
   private get folder(): Folder {
@@ -37,8 +39,10 @@ export class SpareKeys {
   }
 
   async keep({ root, address, userId, wrappedRoot }: Keyholder): Promise<void> {
+    if (wrappedRoot === this.lastKept) return;
     const text = JSON.stringify({ address, userId, wrappedRoot, usedAt: this.ports.clock.now() });
     await this.folder.write(nameOf(root), (append) => append(utf8ToBytes(text)));
+    this.lastKept = wrappedRoot;
   }
 
   discard(root: Uint8Array): Promise<void> {

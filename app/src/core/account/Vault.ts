@@ -53,7 +53,9 @@ export class Vault {
 
   /** Destroys the unwrapped root at once, and the phone's slot when its server can be reached. */
   async forgetSignIn(record: SignInRecord | null): Promise<void> {
-    if (this.signIn.value) await this.signIn.set(null);
+    await this.signIn.set(null).catch((error) => {
+      if (this.signIn.value) throw error;
+    });
     if (record) await this.farewells.add(record);
   }
 

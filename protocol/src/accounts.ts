@@ -27,8 +27,8 @@ export const normaliseEmail = (typed: string): string =>
 
 export const email = z
   .string()
-  .max(254)
   .overwrite(normaliseEmail)
+  .max(254)
   .regex(/^[^\s\p{C}@",;:<>()[\]\\]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u);
 
 /** 32 bytes that show knowledge of a slot's secret and unwrap nothing. */

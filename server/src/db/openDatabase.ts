@@ -1,0 +1,33 @@
+import { Kysely, Migrator, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Settings } from '../settings';
+import type { Database, Tables } from './Database';
+import { migrations } from './migrations';
+
+/** Connects, and brings the tables up to date. Replicas that start together take turns. */
+export async function openDatabase(settings: Settings): Promise<{ db: Database; pool: pg.Pool }> {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString: settings.databaseUrl,
+    max: settings.databaseConnections,
+    connectionTimeoutMillis: 15_000,
+    // A replica that vanished in mid-transaction must not keep an account locked.
+    idle_in_transaction_session_timeout: 60_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    types,
+  });
+  // A cut connection fails its query and leaves the pool. Unheard, it would end the process.
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`the database at DATABASE_URL is not usable (${message || code}).`);
+  }
+  return { db, pool };
+}

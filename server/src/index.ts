@@ -1,0 +1,2 @@
+export type { SettingsInput } from './settings';
+export { startServer, type RunningServer } from './startServer';

@@ -1,0 +1,88 @@
+import { createWriteStream } from 'node:fs';
+import { access, constants, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join, relative, sep } from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { BytesMissing, type Progress, type Storage } from './Storage';
+
+const UNFINISHED = '.part';
+const highWaterMark = 1024 * 1024;
+
+/** Files in a folder that only the server's own user can read. */
+export class DiskStorage implements Storage {
+  private constructor(private readonly root: string) {}
+
+  static async open(root: string): Promise<DiskStorage> {
+    await mkdir(root, { recursive: true, mode: 0o700 });
+    return new DiskStorage(root);
+  }
+
+  async begin(key: string): Promise<Progress> {
+    const file = join(this.root, key);
+    if (await mkdir(dirname(file), { recursive: true, mode: 0o700 }))
+      for (let folder = dirname(key); folder !== '.'; folder = dirname(folder))
+        await syncFolderOf(join(this.root, folder));
+    await (await open(file + UNFINISHED, 'wx', 0o600)).close();
+    return { received: 0, receipts: [] };
+  }
+
+  async append(key: string, size: number, from: Progress, body: Readable): Promise<Progress> {
+    const file = join(this.root, key) + UNFINISHED;
+    const start = from.received;
+    // Writing past the end of a file that a restore left short would fill the gap with zeros.
+    if ((await stat(file).catch(rethrowMissing)).size < start) throw new BytesMissing();
+
+    const output = createWriteStream(file, { flags: 'r+', start, highWaterMark, flush: true });
+    await pipeline(body, output).catch(rethrowMissing);
+    const received = start + output.bytesWritten;
+    if (start === 0 && received < size) await syncFolderOf(file);
+    return { received, receipts: [] };
+  }
+
+  async finish(key: string): Promise<void> {
+    const file = join(this.root, key);
+    await rename(file + UNFINISHED, file).catch(rethrowMissing);
+    await syncFolderOf(file);
+  }
+
+  async read(key: string, start: number, end: number): Promise<Readable> {
+    const file = await open(join(this.root, key)).catch(rethrowMissing);
+    return file.createReadStream({ start, end, highWaterMark });
+  }
+
+  async *list(prefix: string): AsyncIterable<{ key: string; size: number }> {
+    const folder = join(this.root, prefix.slice(0, prefix.lastIndexOf('/') + 1));
+    const entries = await readdir(folder, { recursive: true, withFileTypes: true }).catch(
+      (error: Error) => (isMissing(error) ? [] : Promise.reject(error)),
+    );
+    for (const entry of entries) {
+      const file = join(entry.parentPath, entry.name);
+      const key = relative(this.root, file).replaceAll(sep, '/');
+      if (entry.isFile() && key.startsWith(prefix) && !key.endsWith(UNFINISHED))
+        yield { key, size: (await stat(file)).size };
+    }
+  }
+
+  async remove(keyOrFolder: string): Promise<void> {
+    const path = join(this.root, keyOrFolder);
+    // In this order, a file that is being finished cannot slip between the two.
+    await rm(path + UNFINISHED, { force: true });
+    await rm(path, { force: true, recursive: true });
+  }
+
+  check(): Promise<void> {
+    return access(this.root, constants.W_OK);
+  }
+}
+
+/** A file's name survives a power cut only once its folder is synced. */
+async function syncFolderOf(file: string) {
+  const folder = await open(dirname(file)).catch(rethrowMissing);
+  await folder.sync().finally(() => folder.close());
+}
+
+const isMissing = (error: NodeJS.ErrnoException) => error.code === 'ENOENT';
+
+function rethrowMissing(error: Error): never {
+  throw isMissing(error) ? new BytesMissing() : error;
+}

@@ -1,0 +1,122 @@
+import type { Readable } from 'node:stream';
+import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+import { UPLOAD_PART_BYTES } from '@diary/protocol';
+import { Refusal } from '../../Refusal';
+import type { Settings } from '../../settings';
+import { BytesMissing, type Progress, type Storage } from './Storage';
+
+/**
+ * Every file is a multipart upload, so once it is removed no late request can bring it back.
+ * Its receipts are the upload's id and then each part's ETag.
+ */
+export class S3Storage implements Storage {
+  private readonly s3: S3;
+  private readonly bucket: { Bucket: string | undefined };
+
+  constructor({ s3Bucket, s3Endpoint, s3Region, s3AccessKeyId, s3SecretAccessKey }: Settings) {
+    this.bucket = { Bucket: s3Bucket };
+    this.s3 = new S3({
+      endpoint: s3Endpoint,
+      forcePathStyle: s3Endpoint !== undefined,
+      region: s3Region,
+      credentials: { accessKeyId: s3AccessKeyId ?? '', secretAccessKey: s3SecretAccessKey ?? '' },
+      // Not every S3-compatible store knows the newer checksums, and the signature covers the bytes.
+      requestChecksumCalculation: 'WHEN_REQUIRED',
+      responseChecksumValidation: 'WHEN_REQUIRED',
+      requestHandler: {
+        connectionTimeout: 10_000,
+        socketTimeout: 60_000,
+        // Each download holds a socket for as long as its phone takes.
+        httpAgent: { maxSockets: Infinity },
+        httpsAgent: { maxSockets: Infinity },
+      },
+    });
+  }
+
+  async begin(Key: string): Promise<Progress> {
+    const { UploadId = '' } = await this.s3.createMultipartUpload({ ...this.bucket, Key });
+    return { received: 0, receipts: [UploadId] };
+  }
+
+  async append(key: string, size: number, from: Progress, body: Readable): Promise<Progress> {
+    let progress = from;
+    for await (const part of inParts(body)) {
+      if (part.length === UPLOAD_PART_BYTES || progress.received + part.length === size)
+        progress = await this.addPart(key, progress, part);
+      // A short remainder is dropped. Were it the whole body, its sender would never get further.
+      else if (progress === from)
+        throw new Refusal('bad-request', 'Send at least 5 MiB at a time, except at the end.');
+    }
+    return progress;
+  }
+
+  async finish(Key: string, progress: Progress): Promise<void> {
+    // Even an empty file needs one part.
+    const { receipts } =
+      progress.received > 0 ? progress : await this.addPart(Key, progress, Buffer.alloc(0));
+    const [UploadId, ...etags] = receipts;
+    const Parts = etags.map((ETag, index) => ({ ETag, PartNumber: index + 1 }));
+    await this.s3
+      .completeMultipartUpload({ ...this.bucket, Key, UploadId, MultipartUpload: { Parts } })
+      .catch(rethrowMissing);
+  }
+
+  async read(Key: string, start: number, end: number): Promise<Readable> {
+    const { Body } = await this.s3
+      .getObject({ ...this.bucket, Key, Range: `bytes=${start}-${end}` })
+      .catch(rethrowMissing);
+    return Body as Readable;
+  }
+
+  async *list(Prefix: string): AsyncIterable<{ key: string; size: number }> {
+    for await (const page of paginateListObjectsV2({ client: this.s3 }, { ...this.bucket, Prefix }))
+      for (const { Key = '', Size = 0 } of page.Contents ?? []) yield { key: Key, size: Size };
+  }
+
+  async remove(Prefix: string): Promise<void> {
+    const { Uploads = [], IsTruncated } = await this.s3.listMultipartUploads({
+      ...this.bucket,
+      Prefix,
+    });
+    for (const { Key, UploadId } of Uploads)
+      await this.s3
+        .abortMultipartUpload({ ...this.bucket, Key, UploadId })
+        .catch((error: Error) => isMissing(error) || Promise.reject(error));
+    if (IsTruncated && Uploads.length > 0) return this.remove(Prefix);
+
+    for await (const { key } of this.list(Prefix))
+      await this.s3.deleteObject({ ...this.bucket, Key: key });
+  }
+
+  async check(): Promise<void> {
+    await this.s3.headBucket(this.bucket);
+  }
+
+  private async addPart(Key: string, { received, receipts }: Progress, Body: Buffer) {
+    const { ETag = '' } = await this.s3
+      .uploadPart({ ...this.bucket, Key, UploadId: receipts[0], PartNumber: receipts.length, Body })
+      .catch(rethrowMissing);
+    return { received: received + Body.length, receipts: [...receipts, ETag] };
+  }
+}
+
+/** Whole parts, and then what is left. */
+async function* inParts(body: AsyncIterable<Buffer>) {
+  let chunks: Buffer[] = [];
+  let length = 0;
+  for await (const chunk of body) {
+    chunks.push(chunk);
+    for (length += chunk.length; length >= UPLOAD_PART_BYTES; length -= UPLOAD_PART_BYTES) {
+      const joined = Buffer.concat(chunks);
+      chunks = [joined.subarray(UPLOAD_PART_BYTES)];
+      yield joined.subarray(0, UPLOAD_PART_BYTES);
+    }
+  }
+  if (length > 0) yield Buffer.concat(chunks);
+}
+
+const isMissing = ({ name }: Error) => ['NoSuchKey', 'NoSuchUpload', 'InvalidPart'].includes(name);
+
+function rethrowMissing(error: Error): never {
+  throw isMissing(error) ? new BytesMissing() : error;
+}

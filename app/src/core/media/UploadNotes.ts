@@ -24,9 +24,9 @@ export class UploadNotes {
     this.attempt(path, (key) => this.memory.remove(key));
   }
 
-  private attempt<T>(path: string, use: (key: string) => T): T | undefined {
+  private attempt<T>(path: string, access: (key: string) => T): T | undefined {
     try {
-      return use(`${this.kind}:${path}`);
+      return access(`${this.kind}:${path}`);
     } catch {
       return undefined;
     }

@@ -5,6 +5,8 @@ import type { KeyValueStore } from './ports/Stores';
 export interface Owner {
   readonly userId: string;
   readonly root: Uint8Array;
+  /** The account was made just now, so there is nothing to restore. */
+  readonly isNew: boolean;
   /** Observable. False when the diary was opened without its server, or the server has disowned it. */
   readonly connected: boolean;
   /** The server's store under this account's token, before encryption. */

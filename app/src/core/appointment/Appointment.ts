@@ -1,0 +1,5 @@
+import type { SessionContext } from '../SessionContext';
+
+export class Appointment {
+  constructor(readonly context: SessionContext) {}
+}

@@ -1,0 +1,75 @@
+import { thumbnailPath, videoPath } from '@diary/protocol';
+import { observable, runInAction } from 'mobx';
+import type { Clip } from '../diary/records';
+import { copy } from '../media/copy';
+import type { ByteSource } from '../ports/ByteSource';
+import type { BackupContext } from './BackupContext';
+
+/** Brings videos and thumbnails from the backup. Failures are for `problemOf`. */
+export class Downloads {
+  private readonly fractions = observable.map<string, number>();
+  private readonly running = new Map<string, Promise<void>>();
+
+  constructor(private readonly context: BackupContext) {}
+
+  /** The file here, or else a stream from the backup that lasts until `signal` aborts. */
+  async playbackUri(clip: Clip, signal: AbortSignal): Promise<string> {
+    const { clipFiles, media, owner } = this.context;
+    const contentType = clip.container === 'mov' ? 'video/quicktime' : 'video/mp4';
+    return (
+      clipFiles.videoUri(clip) ??
+      media.getUrl(videoPath(owner.userId, clip.id), contentType, signal)
+    );
+  }
+
+  /** The video's bytes from the backup, without keeping them. */
+  openRemote(clip: Clip, signal: AbortSignal): Promise<ByteSource> {
+    return this.context.media.open(videoPath(this.context.owner.userId, clip.id), signal);
+  }
+
+  /** How much of it has arrived, or null when it is not being downloaded. */
+  fractionOf(clip: Clip): number | null {
+    return this.fractions.get(clip.id) ?? null;
+  }
+
+  /** Puts the video on this phone. Callers that ask at the same time share one download. */
+  async keep(clip: Clip): Promise<void> {
+    if (this.context.clipFiles.hasVideo(clip)) return;
+    if (!this.running.has(clip.id)) {
+      this.running.set(
+        clip.id,
+        this.download(clip).finally(() => this.running.delete(clip.id)),
+      );
+    }
+    await this.running.get(clip.id);
+  }
+
+  /** Never rejects: the row shows a plain tile, and asks again when it is next on screen. */
+  async fetchThumbnail(clip: Clip, signal: AbortSignal): Promise<void> {
+    const { clipFiles, media, owner, device } = this.context;
+    await clipFiles.makeThumbnail(clip);
+    if (clipFiles.thumbnailUri(clip) !== null || !device.online || !owner.connected || !clip.remote)
+      return;
+    await media
+      .read(thumbnailPath(owner.userId, clip.id), null, signal)
+      .then((file) =>
+        typeof file === 'string' ? undefined : clipFiles.writeThumbnail(clip, file.bytes),
+      )
+      .catch(() => {});
+  }
+
+  private async download(clip: Clip): Promise<void> {
+    const { clipFiles, signal } = this.context;
+    const report = (fraction: number): void =>
+      void runInAction(() => this.fractions.set(clip.id, fraction));
+    try {
+      report(0);
+      const source = await this.openRemote(clip, signal);
+      await clipFiles.writeVideo(clip, (append) =>
+        copy(source, append, { signal, onProgress: (copied, total) => report(copied / total) }),
+      );
+    } finally {
+      runInAction(() => this.fractions.delete(clip.id));
+    }
+  }
+}

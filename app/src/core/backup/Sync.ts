@@ -1,0 +1,118 @@
+import { metaPath, recentMetaPath } from '@diary/protocol';
+import type { BackupContext } from './BackupContext';
+import { idsBeyond, Ledger } from './Ledger';
+import { decodeMeta, encodeMeta, type MetaFile } from './metaFile';
+import { problemOf } from './problems';
+
+const RECENT_LIMIT = 32_000;
+const MOST_CONFLICTS = 8;
+
+type Version = MetaFile & { etag: string | null };
+
+/** A missing file says nothing about any record. */
+const absent: Version = { etag: null, snapshot: {}, unknown: {} };
+
+export interface SyncEvents {
+  /** Both files have been read and merged. */
+  onRead(): void;
+  /** The server lacks records that it once had, so it may lack videos too. */
+  onServerLoss(): void;
+}
+
+/** Brings this phone's records and the backup's into step. docs/formats.md describes a round. */
+export class Sync {
+  private readonly ledger: Ledger;
+  /** Not stored, so that each launch reads it whole before writing it. */
+  private recent = absent;
+
+  constructor(
+    private readonly context: BackupContext,
+    private readonly events: SyncEvents,
+  ) {
+    this.ledger = new Ledger(context.diary.replica, context.store);
+  }
+
+  /** One at a time. When it resolves, the server holds every change made before it was called. */
+  async run(): Promise<void> {
+    await this.context.diary.replica.loading;
+    for (let conflicts = 0; ; conflicts++) {
+      try {
+        return await this.round();
+      } catch (error) {
+        if (problemOf(error) !== 'conflict' || conflicts === MOST_CONFLICTS) throw error;
+      }
+    }
+  }
+
+  private async round(): Promise<void> {
+    const { ledger, context } = this;
+    const { replica } = context.diary;
+    const recentPath = recentMetaPath(context.owner.userId);
+
+    // Records move from the recent file into the whole one, so reading in this order misses none.
+    this.recent = (await this.pull(recentPath, this.recent.etag)) ?? this.recent;
+    let whole = await this.pullWhole(ledger.etag);
+    this.events.onRead();
+    if (this.notOnServer().some((id) => !ledger.unsent.has(id))) this.events.onServerLoss();
+
+    // Reading it again means that a phone which has lost records cannot erase them from the backup.
+    if (this.outgrewRecent()) whole ??= await this.pullWhole(null);
+    if (whole && this.outgrewRecent()) {
+      const written = await this.push(metaPath(context.owner.userId), {
+        ...whole,
+        snapshot: replica.snapshot(),
+      });
+      ledger.rebase(written.etag, written.snapshot);
+    }
+
+    const snapshot = replica.snapshot(ledger.ahead);
+    if (this.notOnServer().length > 0 || idsBeyond(this.recent.snapshot, snapshot).length > 0) {
+      this.recent = await this.push(recentPath, { ...this.recent, snapshot });
+    }
+    ledger.markSent(this.notOnServer());
+  }
+
+  private notOnServer(): string[] {
+    return idsBeyond(this.context.diary.replica.snapshot(this.ledger.ahead), this.recent.snapshot);
+  }
+
+  /** A deletion counts, since the deleted words stay in `meta.json` until it is rewritten. */
+  private outgrewRecent(): boolean {
+    const { replica } = this.context.diary;
+    const ahead = [...this.ledger.ahead];
+    if (ahead.length === 0) return false;
+    return (
+      replica.measure().length < RECENT_LIMIT ||
+      ahead.join().length > RECENT_LIMIT ||
+      ahead.some((id) => replica.isDeleted(id)) ||
+      JSON.stringify(replica.snapshot(ahead)).length > RECENT_LIMIT
+    );
+  }
+
+  private async pullWhole(knownEtag: string | null): Promise<Version | null> {
+    const whole = await this.pull(metaPath(this.context.owner.userId), knownEtag);
+    if (whole) this.ledger.rebase(whole.etag, whole.snapshot);
+    return whole;
+  }
+
+  /** Reads a file and merges it. Null when it has not changed. */
+  private async pull(path: string, knownEtag: string | null): Promise<Version | null> {
+    const { media, diary, ports, signal } = this.context;
+    const file = await media.read(path, knownEtag, signal);
+    if (file === 'unchanged') return null;
+    if (file === 'absent') return absent;
+    const meta = await decodeMeta(file.bytes, ports.clock);
+    diary.merge(meta.snapshot);
+    return { ...meta, etag: file.etag };
+  }
+
+  private async push(path: string, version: Version): Promise<Version> {
+    const etag = await this.context.media.write(
+      path,
+      encodeMeta(version),
+      version.etag,
+      this.context.signal,
+    );
+    return { ...version, etag };
+  }
+}

@@ -1,0 +1,43 @@
+import { thumbnailPath, userPrefix, videoPath } from '@diary/protocol';
+import { isClip, type Clip } from '../diary/records';
+import type { BackupContext } from './BackupContext';
+import { uploadThumbnail } from './UploadQueue';
+
+/**
+ * Corrects what the diary believes about the server's files. Marking a video as missing is enough to
+ * have it uploaded again, by whichever phone has it. Gives the deleted clips that still have files.
+ */
+export async function compareWithServer(context: BackupContext): Promise<string[]> {
+  const { owner, media, diary, device, signal } = context;
+  const clipsBefore = diary.entries.filter(isClip);
+  const paths = new Set(
+    (await media.list(userPrefix(owner.userId), signal)).map(({ path }) => path),
+  );
+  const hasVideo = (id: string): boolean => paths.has(videoPath(owner.userId, id));
+  const hasThumbnail = (id: string): boolean => paths.has(thumbnailPath(owner.userId, id));
+
+  // The list is already out of date for a clip whose upload ended meanwhile.
+  const clips = clipsBefore.filter(
+    ({ id, remote }) => diary.clip(id) && diary.clip(id)?.remote === remote,
+  );
+  const mark = (remote: Clip['remote'], test: (clip: Clip) => boolean): void =>
+    diary.replica.editEach(
+      'entries',
+      clips.filter(test).map(({ id }) => id),
+      () => ({ remote }),
+    );
+  mark('missing', ({ id, remote }) => remote === 'stored' && !hasVideo(id));
+
+  for (const clip of clips) {
+    if (hasVideo(clip.id) && !hasThumbnail(clip.id) && device.mayUpload)
+      await uploadThumbnail(context, clip, signal);
+  }
+  mark(
+    'stored',
+    ({ id, remote }) => (remote === undefined || remote === 'missing') && hasVideo(id),
+  );
+
+  return diary.replica.tables.deleted.all
+    .map(({ id }) => id)
+    .filter((id) => hasVideo(id) || hasThumbnail(id));
+}

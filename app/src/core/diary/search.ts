@@ -1,0 +1,62 @@
+import { exerciseById, type Category } from '../exercises/catalogue';
+import { isWithin, type DayRange } from './days';
+import type { Entry } from './records';
+import { perPage } from './Table';
+import type { Tags } from './Tags';
+import { fold } from './text';
+
+/** Tags combine with AND, categories with OR, and the different kinds with AND. */
+export interface Filter {
+  query: string;
+  tagIds: readonly string[];
+  categories: readonly Category[];
+  days: DayRange | null;
+  /** A further condition, such as "Mondays", from the figure that was tapped in Insights. */
+  only: { label: string; test: (entry: Entry) => boolean } | null;
+}
+
+export const noFilter: Filter = { query: '', tagIds: [], categories: [], days: null, only: null };
+
+type Month = readonly Entry[];
+
+/** Each entry's title and note. Folding a month as one string is several times faster on Hermes. */
+const foldedTexts = perPage((month: Month): string[] => {
+  const texts = month.map(({ title, note }) => `${title} ${note}`);
+  const folded = fold(texts.join('\0')).split('\0');
+  return folded.length === texts.length ? folded : texts.map(fold);
+});
+
+export function filterMonths(months: readonly Month[], filter: Filter, tags: Tags): Month[] {
+  const { query, tagIds, categories, days, only } = filter;
+  const tests = tagIds.map((id) => hasAnyOf(tags.idsOf(id)));
+  if (days) tests.push(({ day }) => isWithin(day, days));
+  if (only) tests.push(only.test);
+  if (categories.length > 0) {
+    tests.push(({ exerciseId }) =>
+      categories.some((wanted) => wanted === exerciseById(exerciseId)?.category),
+    );
+  }
+
+  const tagNames = [...tags.byId].map(([id, { name }]) => ({ id, name: fold(name) }));
+  const words = [...new Set(fold(query).split(' '))].filter(Boolean).map((word) => ({
+    word,
+    isInTags: hasAnyOf(tagNames.filter(({ name }) => name.includes(word)).map(({ id }) => id)),
+  }));
+  if (tests.length === 0 && words.length === 0) return [...months];
+
+  return months.map((month) => {
+    const texts = words.length > 0 ? foldedTexts(month) : [];
+    return month.filter((entry, index) => {
+      for (const { word, isInTags } of words)
+        if (!texts[index]?.includes(word) && !isInTags(entry)) return false;
+      for (const test of tests) if (!test(entry)) return false;
+      return true;
+    });
+  });
+}
+
+function hasAnyOf(tagIds: string[]): (entry: Entry) => boolean {
+  const wanted = new Set(tagIds);
+  const isWanted = (id: string): boolean => wanted.has(id);
+  return wanted.size === 0 ? () => false : (entry) => entry.tagIds.some(isWanted);
+}

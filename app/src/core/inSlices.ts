@@ -1,0 +1,21 @@
+import type { Clock } from './ports/Clock';
+
+const SLICE_MS = 12;
+
+/** Works through a long list without freezing the screen, giving way about once a frame. */
+export async function inSlices<T>(
+  items: Iterable<T>,
+  clock: Clock,
+  work: (item: T) => void,
+): Promise<void> {
+  let sliceEnd = clock.monotonic() + SLICE_MS;
+  for (const item of items) {
+    work(item);
+    if (clock.monotonic() < sliceEnd) continue;
+    await giveWay(clock);
+    sliceEnd = clock.monotonic() + SLICE_MS;
+  }
+}
+
+export const giveWay = (clock: Clock): Promise<void> =>
+  new Promise((resume) => clock.after(0, resume));

@@ -1,0 +1,5 @@
+import type { SessionContext } from '../SessionContext';
+
+export class Drafts {
+  constructor(readonly context: SessionContext) {}
+}

@@ -65,7 +65,13 @@ describe('the app lock', () => {
 
   it('counts neither time spent inactive nor several short absences', async () => {
     const { ports, lock } = await phoneWithLock();
-    for (const presence of ['inactive', 'inactive', 'background', 'active', 'background'] as const) {
+    for (const presence of [
+      'inactive',
+      'inactive',
+      'background',
+      'active',
+      'background',
+    ] as const) {
       ports.presence.set(presence);
       await ports.clock.advance(90_000);
     }

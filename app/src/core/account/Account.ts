@@ -123,6 +123,12 @@ export class Account {
     await this.diary.open(found);
   }
 
+  /** Back to Welcome, leaving a refused sign-in its keys. */
+  async endVisit(): Promise<void> {
+    this.diary.close();
+    if (this.signedIn) await this.diary.open(this.signedIn);
+  }
+
   /** Never rejects: the last status stands until the server can be reached. */
   async refreshStatus(): Promise<void> {
     await this.signedIn?.refreshStatus().catch(() => {});
@@ -140,9 +146,6 @@ export class Account {
   /** Works offline. Rejects, still signed in, when the keychain will not give up the keys. */
   async signOut(): Promise<void> {
     const { signedIn } = this;
-    if (signedIn && this.standing === 'visiting' && signedIn.record.standing === 'refused') {
-      return this.diary.open(signedIn);
-    }
     await signedIn?.end(() => this.vault.forgetSignIn(signedIn.record));
     runInAction(() => {
       this.diary.close();
@@ -152,8 +155,8 @@ export class Account {
 
   /** Deletes the account on its server, and then everything of it on this phone. */
   async deleteAll(password: string): Promise<void> {
-    if (this.standing !== 'connected') throw new AccountError('unreachable');
-    await this.signedIn?.deleteAccount(password);
+    if (!this.signedIn || this.standing === 'visiting') throw new AccountError('unauthorized');
+    await this.signedIn.deleteAccount(password);
     await this.eraseFromPhone();
   }
 
@@ -163,8 +166,7 @@ export class Account {
     if (!owner || !session) return;
     await session.erase();
     await this.vault.forgetDiary(owner.root);
-    if (owner.userId === this.signedIn?.userId) this.diary.close();
-    await this.signOut();
+    await (owner.userId === this.signedIn?.userId ? this.signOut() : this.endVisit());
   }
 
   private async enter(

@@ -1,14 +1,12 @@
 import { z } from 'zod';
-import { codeOf } from '../ports/AuthService';
 import type { Ports } from '../ports/Ports';
 import { KeychainValue } from './KeychainValue';
-import { standingAfter } from './signInRecord';
 
 const farewell = z.object({ address: z.string(), refreshToken: z.string() });
 type Farewell = z.infer<typeof farewell>;
 
 /** As many as fit in one keychain value. */
-const MOST_KEPT = 8;
+const MOST_KEPT = 4;
 
 /** Sign-outs that their server has not heard of yet, so that signing out needs no network. */
 export class Farewells {
@@ -35,10 +33,10 @@ export class Farewells {
   private async deliver(one: Farewell) {
     try {
       await this.ports.backend.connect(one.address).auth.signOut(one.refreshToken);
-    } catch (error) {
-      if (!standingAfter(codeOf(error))) return;
+      await this.store(this.others(one));
+    } catch {
+      // It waits for the next connection.
     }
-    await this.store(this.others(one));
   }
 
   /** A failure is no reason to stay signed in: the slot's secret is gone from the phone either way. */

@@ -91,8 +91,8 @@ export class SignIn implements Keyholder, Bearer {
     if (!this.connected) return;
     const asked = this.record;
     const status = await this.service.status();
-    await this.follow(status, asked);
     runInAction(() => (this.status = status));
+    await this.follow(status, asked);
     await this.sendPhoneSlot();
   }
 
@@ -107,9 +107,13 @@ export class SignIn implements Keyholder, Bearer {
     await this.update({ sealedCode: sealCode(this.ports.crypto, this.root, key) });
   }
 
+  changePassword(current: string, password: string): Promise<void> {
+    return this.setPassword(password, passwordSecret(this.email, current));
+  }
+
   /** Rewraps the root, and touches no video. */
   async setPassword(password: string, known: Secret): Promise<void> {
-    await this.sendPhoneSlot();
+    if (known.kind === 'device') await this.sendPhoneSlot();
     const secret = passwordSecret(this.email, password);
     await this.update({ wrappedRoot: await this.service.setSecret(this.root, secret, known) });
   }

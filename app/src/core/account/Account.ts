@@ -7,9 +7,11 @@ import {
   type Applicant,
   type AuthService,
 } from '../ports/AuthService';
+import type { Ports } from '../ports/Ports';
 import type { Session } from '../Session';
+import type { Surroundings } from '../SessionContext';
 import type { Lock } from './Lock';
-import type { OpenDiary, Surroundings } from './OpenDiary';
+import type { OpenDiary } from './OpenDiary';
 import { readRecoveryCode } from './recoveryCode';
 import { SignIn } from './SignIn';
 import type { SignInRecord, Standing } from './signInRecord';
@@ -25,7 +27,7 @@ export class Account {
   holds = 0;
 
   constructor(
-    private readonly surroundings: Surroundings,
+    private readonly surroundings: Surroundings & { ports: Ports },
     private readonly vault: Vault,
     readonly diary: OpenDiary,
     private readonly lock: Lock,

@@ -1,8 +1,7 @@
 import { action, makeObservable, observableRef, runInAction } from 'mobx';
 import { Session } from '../Session';
+import type { Surroundings } from '../SessionContext';
 import type { Keyholder } from './Keyholder';
-
-export type Surroundings = Parameters<typeof Session.open>[1];
 
 /** The one diary that is open, and whose it is. */
 export class OpenDiary {

@@ -181,7 +181,10 @@ export class SignIn implements Keyholder, Bearer {
 
   private async update(changes: Partial<SignInRecord>) {
     if (this.ended) return false;
-    runInAction(() => (this.record = { ...this.record, ...changes }));
-    return this.store(this);
+    // One action, so that this write is queued before any sign-out that the change sets off.
+    return runInAction(() => {
+      this.record = { ...this.record, ...changes };
+      return this.store(this);
+    });
   }
 }

@@ -5,6 +5,7 @@ import { Downloads } from './Downloads';
 import { problemOf, type Problem } from './problems';
 import { Removals } from './Removals';
 import { Sync } from './Sync';
+import { Upkeep } from './Upkeep';
 import { RETRY_DELAYS_MS, UploadQueue } from './UploadQueue';
 
 const AFTER_EDIT_MS = 500;
@@ -19,6 +20,7 @@ const COMPARED_AT = 'sync/comparedAt';
 export class Backup {
   readonly uploads: UploadQueue;
   readonly downloads: Downloads;
+  readonly upkeep: Upkeep;
   /** False on a new phone until the backup has been read, when an empty diary is not known to be empty. */
   restored: boolean;
   syncedAt: number | null;
@@ -49,6 +51,7 @@ export class Backup {
     });
     this.removals = new Removals(context);
     this.downloads = new Downloads(context);
+    this.upkeep = new Upkeep(context, this.downloads, () => this.checkRecords());
     this.uploads = new UploadQueue(context, () => this.syncNow());
 
     diary.replica.onChange(({ origin, deletedEntries }) => {
@@ -91,11 +94,10 @@ export class Backup {
     if (this.reachable && !this.context.signal.aborted) this.syncNow().catch(() => {});
   }
 
-  /** Syncs, and compares the server's files with the diary without waiting for the daily turn. */
-  async compareNow(): Promise<void> {
-    await this.syncNow();
-    await this.compare();
-    await this.syncNow();
+  /** Reads the records back whole, and compares the files without waiting for the daily turn. */
+  private checkRecords(): Promise<void> {
+    this.sync.readAfreshNextRound();
+    return this.syncNow().then(() => this.compare());
   }
 
   private async round(): Promise<void> {

@@ -24,6 +24,7 @@ export class Sync {
   private readonly ledger: Ledger;
   /** Not stored, so that each launch reads it whole before writing it. */
   private recent = absent;
+  private trustsEtags = true;
 
   constructor(
     private readonly context: BackupContext,
@@ -44,10 +45,17 @@ export class Sync {
     }
   }
 
+  /** A file can rot on the server's disk and keep its ETag. */
+  readAfreshNextRound(): void {
+    this.trustsEtags = false;
+  }
+
   private async round(): Promise<void> {
     const { ledger, context } = this;
     const { replica } = context.diary;
     const recentPath = recentMetaPath(context.owner.userId);
+
+    if (!this.trustsEtags) [this.recent, ledger.etag, this.trustsEtags] = [absent, null, true];
 
     // Records move from the recent file into the whole one, so reading in this order misses none.
     this.recent = (await this.pull(recentPath, this.recent.etag)) ?? this.recent;

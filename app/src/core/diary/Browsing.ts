@@ -31,8 +31,13 @@ export class Browsing {
   get filter(): Filter {
     return {
       ...this.chosen,
-      tagIds: this.diary.tags.of({ tagIds: [...this.chosen.tagIds] }).map(({ id }) => id),
+      tagIds: this.diary.tags.of(this.chosen).map(({ id }) => id),
     };
+  }
+
+  /** A new value each time the user asks for something, which is when the list returns to its top. */
+  get question(): object {
+    return [this.sort, this.chosen];
   }
 
   get isFiltered(): boolean {

@@ -57,7 +57,7 @@ export class Tags {
     return this.byName.get(fold(name));
   }
 
-  of(entry: Pick<Entry, 'tagIds'>): Tag[] {
+  of(entry: { tagIds: readonly string[] }): Tag[] {
     const tags = new Set(entry.tagIds.flatMap((id) => this.byId.get(id) ?? []));
     return [...tags].sort((a, b) => compareText(a.name.toLowerCase(), b.name.toLowerCase()));
   }

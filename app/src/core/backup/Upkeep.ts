@@ -1,0 +1,138 @@
+import { thumbnailPath } from '@diary/protocol';
+import { makeObservable, observableRef, runInAction } from 'mobx';
+import { isClip, type Clip } from '../diary/records';
+import { copy } from '../media/copy';
+import type { BackupContext } from './BackupContext';
+import type { Downloads } from './Downloads';
+import { problemOf, type Problem } from './problems';
+import { uploadThumbnail } from './UploadQueue';
+
+export type Chore = 'check' | 'free';
+
+export interface Outcome {
+  chore: Chore;
+  /** Clips that were read back whole. */
+  sound: number;
+  /** Clips that were not, and will be uploaded again from this phone. */
+  repairing: number;
+  freedBytes: number;
+  /** Why it ended early. */
+  problem: Problem | null;
+}
+
+/** "Check my backup" and "Free up space". Both read each clip back from the server, to the last byte. */
+export class Upkeep {
+  running: { chore: Chore; fraction: number } | null = null;
+  outcome: Outcome | null = null;
+  private job = new AbortController();
+
+  constructor(
+    private readonly context: BackupContext,
+    private readonly downloads: Downloads,
+    private readonly checkRecords: () => Promise<void>,
+  ) {
+    makeObservable(this, { running: observableRef, outcome: observableRef });
+    context.signal.addEventListener('abort', () => this.stop());
+  }
+
+  /** Clips whose copy here is only a cache. */
+  get removable(): Clip[] {
+    return this.clips.filter((clip) => this.isRemovable(clip));
+  }
+
+  /** Clips whose video neither the server nor this phone has. */
+  get gone(): Clip[] {
+    return this.clips.filter(
+      (clip) => clip.remote && clip.remote !== 'stored' && !this.context.clipFiles.hasVideo(clip),
+    );
+  }
+
+  async run(chore: Chore): Promise<void> {
+    if (this.running) return;
+    const { clipFiles, diary, ports } = this.context;
+    const { signal } = (this.job = new AbortController());
+    const outcome: Outcome = { chore, sound: 0, repairing: 0, freedBytes: 0, problem: null };
+    const report = (fraction: number): void =>
+      void runInAction(() => (this.running = { chore, fraction }));
+    const letSleep = ports.display.keepAwake();
+    try {
+      report(0);
+      await this.checkRecords();
+      const clips =
+        chore === 'free' ? this.removable.reverse() : this.clips.filter(({ remote }) => remote);
+      for (const [index, clip] of clips.entries()) {
+        const size = await this.readBack(clip, signal, (part) =>
+          report((index + part) / clips.length),
+        );
+        const current = diary.clip(clip.id);
+        if (size !== null) outcome.sound++;
+        else if (clipFiles.hasVideo(clip)) outcome.repairing++;
+        if (chore === 'free' && size !== null && current && this.isRemovable(current)) {
+          await clipFiles.removeVideo(clip);
+          outcome.freedBytes += size;
+        }
+      }
+    } catch (error) {
+      outcome.problem = problemOf(error);
+    }
+    letSleep();
+    runInAction(() => {
+      this.running = null;
+      this.outcome = outcome;
+    });
+  }
+
+  stop(): void {
+    this.job.abort();
+  }
+
+  private get clips(): Clip[] {
+    return this.context.diary.entries.filter(isClip);
+  }
+
+  private isRemovable(clip: Clip): boolean {
+    const { clipFiles, diary } = this.context;
+    return (
+      clip.remote === 'stored' &&
+      clipFiles.hasVideo(clip) &&
+      clip.id !== diary.preferences.messageClipId &&
+      !diary.replica.tables.extracts.all.some(({ clipId }) => clipId === clip.id)
+    );
+  }
+
+  /** Gives the video's size, or null if it is not whole. Noting that is what has it uploaded again. */
+  private async readBack(
+    clip: Clip,
+    signal: AbortSignal,
+    report: (fraction: number) => void,
+  ): Promise<number | null> {
+    const { diary } = this.context;
+    const before = diary.clip(clip.id);
+    const note = (remote: Clip['remote']): void => {
+      if (diary.clip(clip.id) === before) diary.replica.edit('entries', clip.id, { remote });
+    };
+    try {
+      const source = await this.downloads.openRemote(clip, signal);
+      await copy(source, async () => {}, {
+        signal,
+        onProgress: (read, total) => report(read / total),
+      });
+      await this.repairThumbnail(clip, signal);
+      note('stored');
+      return source.size;
+    } catch (error) {
+      const problem = problemOf(error);
+      if (problem !== 'not-found' && problem !== 'unreadable') throw error;
+      note(problem === 'not-found' ? 'missing' : 'damaged');
+      return null;
+    }
+  }
+
+  private async repairThumbnail(clip: Clip, signal: AbortSignal): Promise<void> {
+    const { media, owner } = this.context;
+    const file = await media
+      .read(thumbnailPath(owner.userId, clip.id), null, signal)
+      .catch(() => 'absent');
+    if (file === 'absent') await uploadThumbnail(this.context, clip, signal);
+  }
+}

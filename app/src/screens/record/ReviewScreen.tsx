@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../../ui/Screen';
+
+export function ReviewScreen(): ReactNode {
+  return <Screen title="Review">{null}</Screen>;
+}

@@ -13,7 +13,12 @@ export class Device {
   constructor(private readonly ports: Pick<Ports, 'network' | 'presence' | 'stores'>) {
     this.connection = ports.network.current();
     this.presence = ports.presence.current();
-    this.wifiOnly = ports.stores.plain.get(WIFI_ONLY) === 'true';
+    try {
+      this.wifiOnly = ports.stores.plain.get(WIFI_ONLY) === 'true';
+    } catch {
+      // The app must start whatever has broken, and not spend mobile data against the user's wish.
+      this.wifiOnly = true;
+    }
     makeObservable(this, {
       connection: observableRef,
       presence: observableRef,

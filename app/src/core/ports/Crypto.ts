@@ -10,6 +10,7 @@ export interface Crypto {
   seal(key: Uint8Array, nonce: Uint8Array, plaintext: Uint8Array): Uint8Array;
   /** Null when the tag does not match. */
   open(key: Uint8Array, nonce: Uint8Array, sealed: Uint8Array): Uint8Array | null;
+  x25519(scalar: Uint8Array, point: Uint8Array): Uint8Array;
   /** 32 bytes, on one lane. */
   argon2id(password: Uint8Array, salt: Uint8Array, cost: Argon2Cost): Promise<Uint8Array>;
 }

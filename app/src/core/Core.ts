@@ -2,6 +2,7 @@ import { Account } from './account/Account';
 import { Lock } from './account/Lock';
 import { OpenDiary } from './account/OpenDiary';
 import { Vault } from './account/Vault';
+import { WaysBack } from './account/WaysBack';
 import { Device } from './Device';
 import { Notices } from './Notices';
 import type { Ports } from './ports/Ports';
@@ -13,6 +14,7 @@ export class Core {
   readonly device: Device;
   readonly lock: Lock;
   readonly account: Account;
+  readonly waysBack: WaysBack;
 
   constructor(readonly ports: Ports) {
     this.device = new Device(ports);
@@ -21,6 +23,7 @@ export class Core {
     const diary = new OpenDiary(surroundings);
     this.lock = new Lock(ports, vault.appLock, diary);
     this.account = new Account(surroundings, vault, diary, this.lock);
+    this.waysBack = new WaysBack(ports, vault.spareKeys, this.account, this.lock);
   }
 
   /** The diary that the screens may show, once any lock is passed. */

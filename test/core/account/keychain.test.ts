@@ -53,11 +53,11 @@ describe('a keychain that', () => {
     core.session?.store.set('word', 'heron');
     if (how === 'loses') ports.keychain.values.clear();
     else ports.keychain.values.set('sign-in', '{"standing":"conn');
-    const { account } = await relaunch();
+    const { account, waysBack } = await relaunch();
     expect(account).toMatchObject({ session: null, holdsDiaries: true });
-    await expect(account.findDiaries(EMAIL, 'a guess')).rejects.toThrow('no-diary-here');
-    const [found] = await account.findDiaries(EMAIL, PASSWORD);
-    await account.visit(found!);
+    await expect(waysBack.findDiaries(EMAIL, 'a guess')).rejects.toThrow('no-diary-here');
+    const [found] = await waysBack.findDiaries(EMAIL, PASSWORD);
+    await waysBack.visit(found!);
     expect(account.session?.store.get('word')).toBe('heron');
   });
 

@@ -83,8 +83,8 @@ describe('a new password', () => {
     await other.sync();
     await other.account.signOut();
     await expect(other.account.signIn(email, PASSWORD)).rejects.toThrow('wrong-credentials');
-    await expect(other.account.findDiaries(email, PASSWORD)).rejects.toThrow('no-diary-here');
-    expect(await other.account.findDiaries(email, NEW_PASSWORD)).toHaveLength(1);
+    await expect(other.core.waysBack.findDiaries(email, PASSWORD)).rejects.toThrow('no-diary-here');
+    expect(await other.core.waysBack.findDiaries(email, NEW_PASSWORD)).toHaveLength(1);
   });
 
   it('whose reply was lost is still taken up', async () => {
@@ -93,7 +93,7 @@ describe('a new password', () => {
     const change = phone.signedIn.changePassword(PASSWORD, NEW_PASSWORD);
     await expect(change).rejects.toThrow('unreachable');
     await phone.sync();
-    expect(await phone.account.findDiaries(email, NEW_PASSWORD)).toHaveLength(1);
+    expect(await phone.core.waysBack.findDiaries(email, NEW_PASSWORD)).toHaveLength(1);
   });
 
   it('can be set on a new phone with the latest recovery code', async () => {
@@ -101,7 +101,7 @@ describe('a new password', () => {
     const replaced = phone.signedIn.recoveryCode();
     await phone.signedIn.replaceRecoveryCode(PASSWORD);
     const other = await newPhone(server.url);
-    const reset = (code: string) => other.account.resetPassword(email, NEW_PASSWORD, code);
+    const reset = (code: string) => other.core.waysBack.resetPassword(email, NEW_PASSWORD, code);
     await expect(reset(replaced)).rejects.toThrow('wrong-credentials');
     await reset(phone.signedIn.recoveryCode());
 
@@ -120,7 +120,7 @@ describe('a new password', () => {
     await phone.relaunch();
     expect(phone.account.standing).toBe(state);
 
-    const reset = () => phone.account.resetPassword(email, NEW_PASSWORD, null);
+    const reset = () => phone.core.waysBack.resetPassword(email, NEW_PASSWORD, null);
     for (const result of ['refused', 'unavailable'] as const) {
       phone.unlock.result = result;
       await expect(reset()).rejects.toThrow('unlock-refused');
@@ -139,7 +139,7 @@ describe('a new password', () => {
     await phone.account.signUp(email, PASSWORD);
     phone.unlock.result = 'passed';
     await phone.sync();
-    const reset = phone.account.resetPassword(email, NEW_PASSWORD, null);
+    const reset = phone.core.waysBack.resetPassword(email, NEW_PASSWORD, null);
     await expect(reset).rejects.toThrow('unlock-refused');
     expect(phone.sent.filter(({ url }) => url.endsWith(accountRoutes.slots))).toEqual([]);
   });

@@ -107,19 +107,20 @@ describe('a server that has forgotten the account', () => {
     expect(await phone.notes()).toEqual([]);
     await phone.account.signOut();
 
-    const [, older] = await phone.account.findDiaries(email, PASSWORD);
-    await phone.account.visit(older!);
+    const [, older] = await phone.core.waysBack.findDiaries(email, PASSWORD);
+    await phone.core.waysBack.visit(older!);
     expect(phone.account.standing).toBe('visiting');
     expect(await phone.notes()).toEqual(['heron']);
   });
 
-  it('does not lose the phone its keys when that diary is closed again', async () => {
+  it('also leaves it to the unlock of a phone that has a slot, again and again', async () => {
     const { phone, email } = await phoneWithDiary(server.url);
     await forget(email);
     await phone.account.refreshStatus();
-    const [found] = await phone.account.findDiaries(email, PASSWORD);
-    await phone.account.visit(found!);
+    await phone.core.waysBack.visitAfterUnlock();
     await phone.account.endVisit();
     expect(phone.account).toMatchObject({ standing: 'refused', session: null });
+    await phone.core.waysBack.visitAfterUnlock();
+    expect(await phone.notes()).toEqual(['heron']);
   });
 });

@@ -6,19 +6,18 @@ import {
   type Admission,
   type Applicant,
   type AuthService,
+  type Secret,
 } from '../ports/AuthService';
 import type { Ports } from '../ports/Ports';
 import type { Session } from '../Session';
 import type { Surroundings } from '../SessionContext';
 import type { Lock } from './Lock';
 import type { OpenDiary } from './OpenDiary';
-import { readRecoveryCode } from './recoveryCode';
 import { SignIn } from './SignIn';
 import type { SignInRecord, Standing } from './signInRecord';
-import type { FoundDiary } from './SpareKeys';
 import type { Vault } from './Vault';
 
-/** Who is using this phone, and every way in and out of their diary. */
+/** Who is using this phone, and the ordinary ways in and out of their diary. */
 export class Account {
   /** True until the keychain has been read and any diary opened. */
   starting = true;
@@ -41,15 +40,19 @@ export class Account {
       session: computed,
       holdOpen: action,
     });
-    const { device } = surroundings;
+    const { device, notices } = surroundings;
     reaction(
       () => !this.starting && device.presence === 'active' && device.connection,
       (awake) => awake && this.catchUp(),
     );
     reaction(
       () => this.signedIn?.record.standing === 'signed-out' && this.holds === 0,
-      // The standing is stored, so if the keychain refuses, the next launch finishes this.
-      (due) => due && void this.signOut().catch(() => {}),
+      (due) => {
+        if (!due) return;
+        notices.info('This phone was signed out from another one.');
+        // If the keychain refuses, the next launch finishes this.
+        this.signOut().catch(() => {});
+      },
     );
     void this.start();
   }
@@ -100,29 +103,9 @@ export class Account {
     return this.enter(email, password, (auth, applicant) => auth.signUp(applicant, code));
   }
 
-  signIn(email: string, password: string): Promise<void> {
-    return this.enter(email, password, (auth, applicant) => auth.signIn(applicant));
-  }
-
-  /** With no recovery code, it uses this phone's slot, after the phone's own unlock. */
-  async resetPassword(email: string, password: string, code: string | null): Promise<void> {
-    const wayBack = code === null ? await this.unlockPhoneSlot() : readRecoveryCode(code);
-    if (this.signedIn?.connected) await this.signedIn.setPassword(password, wayBack);
-    else await this.enter(email, password, (auth, applicant) => auth.signIn(applicant, wayBack));
-    this.lock.release();
-  }
-
-  /** The diaries on this phone that the password opens, for `visit`. */
-  async findDiaries(email: string, password: string): Promise<FoundDiary[]> {
-    const found = await this.vault.spareKeys.find(email, password);
-    if (found.length === 0) throw new AccountError('no-diary-here');
-    return found;
-  }
-
-  /** Opens a diary without its server, until the app is closed. */
-  async visit(found: FoundDiary): Promise<void> {
-    this.lock.release();
-    await this.diary.open(found);
+  /** With `wayBack`, the password is a new one. */
+  signIn(email: string, password: string, wayBack?: Secret): Promise<void> {
+    return this.enter(email, password, (auth, applicant) => auth.signIn(applicant, wayBack));
   }
 
   /** Back to Welcome, leaving a refused sign-in its keys. */
@@ -205,13 +188,6 @@ export class Account {
     }
     runInAction(() => (this.signedIn = signIn));
     if (record.standing !== 'signed-out') await this.diary.open(signIn);
-  }
-
-  private async unlockPhoneSlot() {
-    const result = await this.surroundings.ports.unlock.prompt('Set a new password');
-    const secret = this.signedIn?.phoneSecret;
-    if (result !== 'passed' || !secret) throw new AccountError('unlock-refused');
-    return secret;
   }
 
   private catchUp() {

@@ -2,7 +2,7 @@ import type { AccountStatus } from '@diary/protocol';
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { computed, makeObservable, observableRef, runInAction } from 'mobx';
 import type { AccountService } from '../ports/AccountService';
-import { AccountError, codeOf, type Secret } from '../ports/AuthService';
+import { codeOf, type Secret } from '../ports/AuthService';
 import type { Bearer, Server } from '../ports/Backend';
 import { MediaError, type MediaStore } from '../ports/MediaStore';
 import type { Ports } from '../ports/Ports';
@@ -96,8 +96,10 @@ export class SignIn implements Keyholder, Bearer {
     await this.sendPhoneSlot();
   }
 
-  recoveryCode(): string {
-    return writeRecoveryCode(this.recoveryKey());
+  /** Null if the server's copy is damaged, when only a new code will do. */
+  recoveryCode(): string | null {
+    const key = this.recoveryKey();
+    return key && writeRecoveryCode(key);
   }
 
   async replaceRecoveryCode(password: string): Promise<void> {
@@ -165,18 +167,17 @@ export class SignIn implements Keyholder, Bearer {
       await this.update({ wrappedRoot, sealedCode });
   }
 
+  /** Proves itself with the recovery key, so it can be retried when the password is long gone. */
   private async sendPhoneSlot() {
     const { phoneSlot } = this.record;
-    if (!this.phoneSecret || phoneSlot?.onServer !== false) return;
-    const known: Secret = { kind: 'recovery', key: this.recoveryKey() };
-    await this.service.setSecret(this.root, this.phoneSecret, known);
+    const key = this.recoveryKey();
+    if (!key || !this.phoneSecret || phoneSlot?.onServer !== false) return;
+    await this.service.setSecret(this.root, this.phoneSecret, { kind: 'recovery', key });
     await this.update({ phoneSlot: { ...phoneSlot, onServer: true } });
   }
 
   private recoveryKey() {
-    const key = openCode(this.ports.crypto, this.root, this.record.sealedCode);
-    if (!key) throw new AccountError('damaged-key');
-    return key;
+    return openCode(this.ports.crypto, this.root, this.record.sealedCode);
   }
 
   private async update(changes: Partial<SignInRecord>) {

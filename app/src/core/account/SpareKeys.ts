@@ -2,10 +2,9 @@ import { normaliseEmail } from '@diary/protocol';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { fingerprint, storeKey } from '../encryption/derive';
-import type { Bearer } from '../ports/Backend';
 import type { Folder } from '../ports/Files';
 import type { Ports } from '../ports/Ports';
-import type { Keyholder } from './Keyholder';
+import type { Keys } from './Keyholder';
 import { parseStored } from './parseStored';
 import { passwordSecret, slotKeys, unwrapRoot } from './slots';
 
@@ -17,11 +16,9 @@ const spareKey = z.object({
 });
 
 /** A diary on this phone that a password has opened, with no server. */
-export interface FoundDiary extends Keyholder {
+export interface FoundDiary extends Keys {
   readonly usedAt: number;
 }
-
-const nobody: Bearer = { token: () => '', renew: async () => null };
 
 const nameOf = (root: Uint8Array) => `${fingerprint(storeKey(root))}.json`;
 
@@ -32,13 +29,13 @@ const nameOf = (root: Uint8Array) => `${fingerprint(storeKey(root))}.json`;
 export class SpareKeys {
   private lastKept: string | null = null;
 
-  constructor(private readonly ports: Pick<Ports, 'backend' | 'clock' | 'crypto' | 'files'>) {}
+  constructor(private readonly ports: Pick<Ports, 'clock' | 'crypto' | 'files'>) {}
 
   private get folder(): Folder {
     return this.ports.files.folder('keys');
   }
 
-  async keep({ root, address, userId, wrappedRoot }: Keyholder): Promise<void> {
+  async keep({ root, address, userId, wrappedRoot }: Keys): Promise<void> {
     if (wrappedRoot === this.lastKept) return;
     const text = JSON.stringify({ address, userId, wrappedRoot, usedAt: this.ports.clock.now() });
     await this.folder.write(nameOf(root), (append) => append(utf8ToBytes(text)));
@@ -55,22 +52,14 @@ export class SpareKeys {
 
   /** Newest first. There are several when an address was registered again after a server lost it. */
   async find(typedEmail: string, password: string): Promise<FoundDiary[]> {
-    const { backend, crypto } = this.ports;
+    const { crypto } = this.ports;
     const email = normaliseEmail(typedEmail);
     const { wrappingKey } = await slotKeys(crypto, passwordSecret(email, password));
     const found: FoundDiary[] = [];
     for (const name of await this.folder.names()) {
       const spare = await this.read(name);
       const root = spare && unwrapRoot(crypto, wrappingKey, spare.wrappedRoot);
-      if (!root) continue;
-      found.push({
-        ...spare,
-        email,
-        root,
-        isNew: false,
-        connected: false,
-        media: (memory) => backend.connect(spare.address).media(nobody, memory),
-      });
+      if (root) found.push({ ...spare, email, root });
     }
     return found.sort((a, b) => b.usedAt - a.usedAt);
   }

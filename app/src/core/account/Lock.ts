@@ -2,7 +2,6 @@ import { action, computed, makeObservable, observableRef, runInAction } from 'mo
 import type { Ports } from '../ports/Ports';
 import type { Presence } from '../ports/Signals';
 import type { KeychainValue } from './KeychainValue';
-import { requirePassword } from './Keyholder';
 import type { OpenDiary } from './OpenDiary';
 
 const GRACE_MS = 2 * 60_000;
@@ -32,7 +31,7 @@ export class Lock {
   private leftAt: Moment | null = null;
 
   constructor(
-    private readonly ports: Pick<Ports, 'clock' | 'crypto' | 'presence' | 'unlock'>,
+    private readonly ports: Pick<Ports, 'clock' | 'presence' | 'unlock'>,
     private readonly setting: KeychainValue<boolean>,
     private readonly diary: OpenDiary,
   ) {
@@ -82,8 +81,7 @@ export class Lock {
 
   /** Unlocks, and answers any question. Rejects a wrong password. */
   async enterPassword(password: string): Promise<void> {
-    if (!this.needsPassword || !this.diary.owner) return;
-    await requirePassword(this.ports.crypto, this.diary.owner, password);
+    await this.diary.requirePassword(password);
     this.question?.answer(true);
     this.dismiss();
     this.release();

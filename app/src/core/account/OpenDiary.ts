@@ -1,7 +1,9 @@
 import { action, makeObservable, observableRef, runInAction } from 'mobx';
+import { AccountError } from '../ports/AuthService';
 import { Session } from '../Session';
 import type { Surroundings } from '../SessionContext';
 import type { Keyholder } from './Keyholder';
+import { passwordSecret, slotKeys, unwrapRoot } from './slots';
 
 /** The one diary that is open, and whose it is. */
 export class OpenDiary {
@@ -30,6 +32,16 @@ export class OpenDiary {
       this.session = session;
       this.unreadable = !session;
     });
+  }
+
+  /** Rejects unless it is the owner's. Needs no server. */
+  async requirePassword(password: string): Promise<void> {
+    const { owner } = this;
+    const { crypto } = this.surroundings.ports;
+    const keys = owner && (await slotKeys(crypto, passwordSecret(owner.email, password)));
+    if (!keys || !unwrapRoot(crypto, keys.wrappingKey, owner.wrappedRoot)) {
+      throw new AccountError('wrong-credentials');
+    }
   }
 
   close(): void {

@@ -1,5 +1,6 @@
 import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { randomBytes } from '@noble/ciphers/utils.js';
+import { x25519 } from '@noble/curves/ed25519.js';
 import { argon2id } from 'hash-wasm';
 import type { Crypto } from '../../app/src/core/ports/Crypto';
 
@@ -13,6 +14,7 @@ export const browserCrypto: Crypto = {
       return null;
     }
   },
+  x25519: x25519.scalarMult,
   argon2id: (password, salt, { memoryKiB, passes }) =>
     argon2id({
       password,

@@ -1,5 +1,5 @@
 import type { CameraViewProps } from '../../app/src/screens/views';
-import { drawScene } from './drawScene';
+import { DAY_ROOMS, drawScene } from './drawScene';
 
 const FRAME_MS = 1000 / 15;
 
@@ -17,7 +17,8 @@ interface Generated {
 export function generatedPicture(facing: Facing): Generated {
   const canvas = Object.assign(document.createElement('canvas'), { width: 540, height: 960 });
   const context = canvas.getContext('2d')!;
-  const draw = () => drawScene(context, facing === 'front' ? 0 : 1, performance.now() / 1000);
+  const room = DAY_ROOMS[facing === 'front' ? 0 : 1];
+  const draw = () => drawScene(context, room, performance.now() / 1000);
   const timer = setInterval(draw, FRAME_MS);
   return { track: canvas.captureStream().getTracks()[0]!, stop: () => clearInterval(timer) };
 }

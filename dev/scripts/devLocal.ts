@@ -1,0 +1,5 @@
+import { explainFailure } from './explainFailure';
+import { requireFreeAppPort, serveApp } from './serveApp';
+
+await requireFreeAppPort().catch(explainFailure);
+await serveApp();

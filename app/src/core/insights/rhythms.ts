@@ -1,0 +1,65 @@
+import type { Day } from '../diary/days';
+import type { Entry } from '../diary/records';
+import type { Filter } from '../diary/search';
+import { Group } from './Group';
+import { weekdayOf } from './units';
+
+/** A time that comes round again, such as Mondays. The Diary can be filtered by it as it is. */
+export type Recurring = NonNullable<Filter['only']> & {
+  /** Under its bar. */
+  short: string;
+  /** In a sentence. */
+  when: string;
+};
+
+type Names = Omit<Recurring, 'test'>;
+
+const weekdays = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'].map(
+  (name): Names => ({ label: `${name}s`, short: name.slice(0, 3), when: `on ${name}s` }),
+);
+
+/** Each lasts until the next begins. */
+export const timesOfDay = [
+  { label: 'Mornings', short: 'Morning', when: 'in the morning', fromHour: 5 },
+  { label: 'Afternoons', short: 'Afternoon', when: 'in the afternoon', fromHour: 12 },
+  { label: 'Evenings', short: 'Evening', when: 'in the evening', fromHour: 17 },
+  { label: 'Nights', short: 'Night', when: 'at night', fromHour: 22 },
+];
+
+/** The small hours belong to the night. */
+const timeOfHour = Array.from({ length: 24 }, (_, hour) => {
+  const begun = timesOfDay.filter(({ fromHour }) => fromHour <= hour).length;
+  return (begun || timesOfDay.length) - 1;
+});
+
+/** On the clock where the entry was made. */
+function hourOf({ createdAt, utcOffsetMin }: Entry): number {
+  const minute = Number(createdAt.slice(11, 13)) * 60 + Number(createdAt.slice(14, 16));
+  return Math.floor((minute + utcOffsetMin) / 60 + 24) % 24;
+}
+
+/** Monday first. */
+export function byWeekday(entries: readonly Entry[]): Group<Recurring>[] {
+  let known: { day: Day; weekday: number } | undefined;
+  return grouped(entries, weekdays, ({ day }) => {
+    if (known?.day !== day) known = { day, weekday: weekdayOf(day) };
+    return known.weekday;
+  });
+}
+
+/** An entry with no time is in none of them. */
+export const byTimeOfDay = (entries: readonly Entry[]): Group<Recurring>[] =>
+  grouped(entries, timesOfDay, (entry) => (entry.untimed ? -1 : (timeOfHour[hourOf(entry)] ?? -1)));
+
+/** Counting and filtering share `indexOf`, so a bar opens exactly the entries that it counted. */
+function grouped(
+  entries: readonly Entry[],
+  names: readonly Names[],
+  indexOf: (entry: Entry) => number,
+): Group<Recurring>[] {
+  const groups = names.map(
+    (name, index) => new Group({ ...name, test: (entry: Entry) => indexOf(entry) === index }),
+  );
+  for (const entry of entries) groups[indexOf(entry)]?.add(entry);
+  return groups;
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+/** The charts leave this much above their highest value. */
+const CHART_HEADROOM = 10;
+
+/** Holds a chart as a picture only, its highest value at `top`. Words and touches belong to its parent. */
+export function Drawing({ top = 0, children }: { top?: number; children: ReactNode }): ReactNode {
+  return (
+    <View
+      aria-hidden
+      style={{ position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' }}
+    >
+      <View style={{ marginTop: top - CHART_HEADROOM }}>{children}</View>
+    </View>
+  );
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../ui/Screen';
+import { ForgottenPassword } from '../account/ForgottenPassword';
+import type { ScreenProps } from '../routes';
 
-export function RecoverScreen(): ReactNode {
-  return <Screen title="Recover">{null}</Screen>;
+export function RecoverScreen({ navigation, route }: ScreenProps<'Recover'>): ReactNode {
+  return <ForgottenPassword typedEmail={route.params?.email} onBack={() => navigation.goBack()} />;
 }

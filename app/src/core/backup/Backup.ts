@@ -3,7 +3,7 @@ import type { BackupContext } from './BackupContext';
 import { compareWithServer } from './compareWithServer';
 import { Downloads } from './Downloads';
 import { problemOf, type Problem } from './problems';
-import { Removals } from './Removals';
+import { Removals, type Tombstone } from './Removals';
 import { Sync } from './Sync';
 import { Upkeep } from './Upkeep';
 import { RETRY_DELAYS_MS, UploadQueue } from './UploadQueue';
@@ -101,9 +101,12 @@ export class Backup {
   }
 
   private async round(): Promise<void> {
-    const { store, ports } = this.context;
+    const { diary, store, ports } = this.context;
     const deletedBefore = this.removals.pending();
     try {
+      await diary.replica.loading;
+      // In case the store lost one before it was synced, and the backup would bring the clip back.
+      diary.replica.add({ deleted: deletedBefore });
       await this.sync.run();
       store.set(SYNCED_AT, String(ports.clock.now()));
     } catch (error) {
@@ -121,9 +124,9 @@ export class Backup {
     );
   }
 
-  private async tidy(deletedClipIds: string[]): Promise<void> {
+  private async tidy(deleted: Tombstone[]): Promise<void> {
     const { store, ports } = this.context;
-    await this.removals.carryOut(deletedClipIds);
+    await this.removals.carryOut(deleted);
     const comparedAt = Number(store.get(COMPARED_AT)) || 0;
     if (Math.abs(ports.clock.now() - comparedAt) > DAY_MS) await this.compare();
   }

@@ -33,9 +33,8 @@ export class Sync {
     this.ledger = new Ledger(context.diary.replica, context.store);
   }
 
-  /** One at a time. When it resolves, the server holds every change made before it was called. */
+  /** One at a time, on a loaded diary. Resolves once the server holds every change made before. */
   async run(): Promise<void> {
-    await this.context.diary.replica.loading;
     for (let conflicts = 0; ; conflicts++) {
       try {
         return await this.round();

@@ -112,12 +112,12 @@ export class Upkeep {
       if (diary.clip(clip.id) === before) diary.replica.edit('entries', clip.id, { remote });
     };
     try {
+      await this.repairThumbnail(clip, signal);
       const source = await this.downloads.openRemote(clip, signal);
       await copy(source, async () => {}, {
         signal,
         onProgress: (read, total) => report(read / total),
       });
-      await this.repairThumbnail(clip, signal);
       note('stored');
       return source.size;
     } catch (error) {

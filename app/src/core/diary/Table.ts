@@ -15,6 +15,7 @@ export class Table<T extends { id: string }> {
   private readonly stored = new Map<string, Checked<readonly T[]>>();
   private readonly byId = new Map<string, T>();
   private readonly unread: Set<string>;
+  private readonly damaged: string[] = [];
   private readonly atom = createAtom('Table');
 
   constructor(
@@ -55,7 +56,7 @@ export class Table<T extends { id: string }> {
       if (!this.unread.has(name)) return;
       const page = readChecked<T[]>(this.store, this.prefix + name);
       this.unread.delete(name);
-      if (!page) return;
+      if (!page) return void this.damaged.push(name);
       this.stored.set(name, page);
       for (const record of page.value) this.byId.set(record.id, record);
     });
@@ -67,6 +68,10 @@ export class Table<T extends { id: string }> {
 
   /** Adds or replaces `records`, and removes `dropped`. Every page must have been read. */
   write(records: readonly T[], dropped: readonly { id: string }[]): void {
+    // A damaged page is no use to us, and may hold the words of what is being deleted.
+    if (dropped.length > 0)
+      for (const name of this.damaged.splice(0)) this.save(name, this.page(name));
+
     const leaving = new Set([...records, ...dropped].flatMap(({ id }) => this.byId.get(id) ?? []));
     const arriving = new Map<string, T[]>();
     for (const record of [...records, ...leaving]) arriving.set(this.paging.pageOf(record), []);
@@ -91,7 +96,7 @@ export class Table<T extends { id: string }> {
     return this.stored.get(name)?.value ?? [];
   }
 
-  private save(name: string, page: T[]): void {
+  private save(name: string, page: readonly T[]): void {
     if (page.length > 0) {
       this.stored.set(name, writeChecked(this.store, this.prefix + name, page));
     } else {

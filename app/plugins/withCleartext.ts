@@ -1,23 +1,23 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
   withInfoPlist,
+  XML,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
 const LOOPBACK = '127.0.0.1';
 
-const androidRules = (everywhere: boolean) => `<?xml version="1.0" encoding="utf-8"?>
-<network-security-config>
-  <base-config cleartextTrafficPermitted="${everywhere}" />
-  <domain-config cleartextTrafficPermitted="true">
-    <domain includeSubdomains="false">${LOOPBACK}</domain>
-  </domain-config>
-</network-security-config>
-`;
+const androidRules = (everywhere: boolean) => ({
+  'network-security-config': {
+    'base-config': { $: { cleartextTrafficPermitted: everywhere } },
+    'domain-config': {
+      $: { cleartextTrafficPermitted: true },
+      domain: { $: { includeSubdomains: false }, _: LOOPBACK },
+    },
+  },
+});
 
 /** A release build uses plain HTTP only for the player to read from the app's own listener. */
 const withCleartext: ConfigPlugin<{ development: boolean }> = (config, { development }) => {
@@ -37,9 +37,11 @@ const withCleartext: ConfigPlugin<{ development: boolean }> = (config, { develop
   return withDangerousMod(config, [
     'android',
     async (project) => {
-      const folder = join(project.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      await mkdir(folder, { recursive: true });
-      await writeFile(join(folder, 'network_security_config.xml'), androidRules(development));
+      const resources = await AndroidConfig.Paths.getResourceFolderAsync(
+        project.modRequest.projectRoot,
+      );
+      const path = `${resources}/xml/network_security_config.xml`;
+      await XML.writeXMLAsync({ path, xml: androidRules(development) });
       return project;
     },
   ]);

@@ -8,12 +8,20 @@ import { afterAll } from 'vitest';
 export const root = join(import.meta.dirname, '../..');
 export const app = join(root, 'app');
 
-/** Runs one of Expo's commands offline, and with none of the test runner's settings. */
+/** Inherits little, as the test runner's NODE_ENV or a developer's APP_VARIANT would alter the build. */
+const offline = {
+  PATH: process.env.PATH,
+  HOME: process.env.HOME,
+  TMPDIR: tmpdir(),
+  CI: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+};
+
 export async function run(tool: string, args: string[], { cwd = app, env = {} } = {}) {
-  const { PATH, HOME, TMPDIR } = process.env;
   const { stdout } = await promisify(execFile)(join(root, 'node_modules/.bin', tool), args, {
     cwd,
-    env: { PATH, HOME, TMPDIR, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...offline, ...env },
   });
   return stdout;
 }

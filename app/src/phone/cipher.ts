@@ -31,9 +31,7 @@ const der = (type: keyof typeof DER_PREFIXES, key: Uint8Array) => ({
 });
 
 /** Over Node's API, which react-native-quick-crypto shares, so that tests run this very code. */
-export function cipherOver(
-  library: NodeStyleCrypto,
-): Pick<Crypto, 'seal' | 'open'> & { x25519(scalar: Uint8Array, point: Uint8Array): Uint8Array } {
+export function cipherOver(library: NodeStyleCrypto): Pick<Crypto, 'seal' | 'open' | 'x25519'> {
   return {
     seal(key, nonce, plaintext) {
       const cipher = library.createCipheriv(ALGORITHM, key, nonce, { authTagLength: TAG_BYTES });

@@ -1,4 +1,3 @@
-import { x25519 } from '@noble/curves/ed25519.js';
 import { equalBytes } from '@noble/curves/utils.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { hmac } from '@noble/hashes/hmac.js';
@@ -65,10 +64,10 @@ export class AgeHeaders {
 
   private standardStanza(fileKey: Uint8Array): string {
     const { crypto } = this;
-    this.recipient ??= x25519.scalarMult(identityKey(this.root), BASE_POINT);
+    this.recipient ??= crypto.x25519(identityKey(this.root), BASE_POINT);
     const ephemeral = crypto.randomBytes(32);
-    const share = x25519.scalarMult(ephemeral, BASE_POINT);
-    const secret = x25519.scalarMult(ephemeral, this.recipient);
+    const share = crypto.x25519(ephemeral, BASE_POINT);
+    const secret = crypto.x25519(ephemeral, this.recipient);
     const key = ageKey(secret, 'age-encryption.org/v1/X25519', concatBytes(share, this.recipient));
     return stanza('X25519', share, crypto.seal(key, ZERO_NONCE, fileKey));
   }

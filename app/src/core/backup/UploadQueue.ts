@@ -1,5 +1,5 @@
 import { thumbnailPath, videoPath } from '@diary/protocol';
-import { action, autorun, computed, makeObservable, observable, reaction } from 'mobx';
+import { action, computed, makeObservable, observable, reaction } from 'mobx';
 import { isClip, type Clip, type Entry } from '../diary/records';
 import { perPage } from '../diary/Table';
 import type { BackupContext } from './BackupContext';
@@ -44,13 +44,18 @@ export class UploadQueue {
     private readonly syncRecords: () => Promise<void>,
   ) {
     const { device, signal } = context;
-    makeObservable<this, 'begin' | 'fail' | 'forget' | 'update'>(this, {
-      waiting: computed,
-      begin: action,
-      fail: action,
-      forget: action,
-      update: action,
-    });
+    makeObservable<this, 'begin' | 'fail' | 'followNetwork' | 'forget' | 'forgetWhere' | 'update'>(
+      this,
+      {
+        waiting: computed,
+        begin: action,
+        fail: action,
+        followNetwork: action,
+        forget: action,
+        forgetWhere: action,
+        update: action,
+      },
+    );
 
     reaction(
       () => [device.connection, this.allowed],
@@ -62,12 +67,10 @@ export class UploadQueue {
       () => this.forgetWhere((id) => !this.waiting.some((clip) => clip.id === id)),
       { signal },
     );
-    autorun(
-      () => {
-        const next = this.allowed && !this.busy && this.waiting.find(({ id }) => this.isDue(id));
-        if (next) this.begin(next);
-      },
-      { signal },
+    reaction(
+      () => this.next,
+      (clip) => clip && this.begin(clip),
+      { signal, fireImmediately: true },
     );
     signal.addEventListener('abort', () => this.forgetWhere(() => true));
   }
@@ -104,22 +107,20 @@ export class UploadQueue {
     );
   }
 
-  private get busy(): boolean {
-    return [...this.attempts.values()].some(
+  private get next(): Clip | undefined {
+    const busy = [...this.attempts.values()].some(
       ({ status }) => status.state === 'uploading' && !status.retrying,
     );
+    return busy || !this.allowed
+      ? undefined
+      : this.waiting.find((clip) => this.stateOf(clip).state === 'local');
   }
 
-  private isDue(id: string): boolean {
-    return (this.attempts.get(id)?.status.state ?? 'local') === 'local';
-  }
-
+  /** On a new network everything resumes at once: a request on the old one could hang for minutes. */
   private followNetwork(): void {
-    if (this.allowed) return this.retryFailed();
     for (const [id, { status }] of [...this.attempts]) {
-      if (status.state !== 'uploading') continue;
       if (this.context.device.online) this.forget(id);
-      else this.fail(id, 'network');
+      else if (status.state === 'uploading') this.fail(id, 'network');
     }
   }
 

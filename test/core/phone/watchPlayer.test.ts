@@ -1,11 +1,12 @@
 import { EventEmitter } from 'node:events';
-import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { watchInterruptions, watchLoading } from '../../../app/src/phone/video/watchPlayer';
 
+type VideoPlayer = Parameters<typeof watchLoading>[0];
+
 /** Sends events in the orders that expo-video's Swift and Kotlin do. */
 class NativePlayer {
-  status: VideoPlayerStatus = 'loading';
+  status: VideoPlayer['status'] = 'loading';
   duration = 0;
   playing = false;
   readonly handle = this as unknown as VideoPlayer;

@@ -23,3 +23,6 @@ export function dailyMoods(entries: readonly Entry[]): DailyMood[] {
   }
   return days;
 }
+
+export const clipsOn = (days: readonly DailyMood[]): number =>
+  days.reduce((sum, { clips }) => sum + clips, 0);

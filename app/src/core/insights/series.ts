@@ -1,5 +1,5 @@
 import { isWithin } from '../diary/days';
-import type { DailyMood } from './dailyMoods';
+import { clipsOn, type DailyMood } from './dailyMoods';
 import { totalOf, type Tally } from './tally';
 import { numberings, units, type Span, type Unit } from './units';
 
@@ -12,7 +12,7 @@ export interface Period extends Tally {
 }
 
 /** What a graph shows of a span: at most `size` periods. Page 0 is the latest. */
-export interface Zoom {
+interface Zoom {
   unit: Unit;
   size: number;
   page: number;
@@ -26,7 +26,10 @@ export interface Series extends Zoom {
 
 /** A period at either end is cut to the span, so that it opens only the entries that it counted. */
 export function seriesOf(days: readonly DailyMood[], span: Span, zoom: Zoom): Series {
-  const { unit, size, page } = zoom;
+  const { unit, size } = zoom;
+  const pages = pagesOf(span, unit, size);
+  // Deleting the oldest entries can take away the page that was open.
+  const page = Math.min(zoom.page, pages - 1);
   const numbering = numberings[unit];
   const last = numbering.numberOf(span.to) - page * size;
   const first = Math.max(numbering.numberOf(span.from), last - size + 1);
@@ -42,10 +45,9 @@ export function seriesOf(days: readonly DailyMood[], span: Span, zoom: Zoom): Se
     const own: DailyMood[] = [];
     for (let day = days[next]; day && day.day >= cut.from; day = days[++next])
       if (day.day <= cut.to) own.push(day);
-    const clips = own.reduce((sum, day) => sum + day.clips, 0);
-    periods.unshift({ ...totalOf(own), span: cut, clips, days: own });
+    periods.unshift({ ...totalOf(own), span: cut, clips: clipsOn(own), days: own });
   }
-  return { unit, size, page, periods, pages: pagesOf(span, unit, size) };
+  return { unit, size, page, periods, pages };
 }
 
 /** The whole span at once, in the finest unit that needs no more than `size` periods. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { BarChartPropsType } from 'react-native-gifted-charts';
 
 /** The charts leave this much above their highest value. */
 const CHART_HEADROOM = 10;
@@ -15,3 +16,16 @@ export function Drawing({ top = 0, children }: { top?: number; children: ReactNo
     </View>
   );
 }
+
+/** Leaves a bar chart nothing but its bars. */
+export const bareBars = {
+  hideAxesAndRules: true,
+  disablePress: true,
+  disableScroll: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  yAxisExtraHeight: 0,
+  xAxisThickness: 0,
+  initialSpacing: 0,
+  endSpacing: 0,
+} satisfies BarChartPropsType;

@@ -24,7 +24,7 @@ interface Props {
   series: Series;
   /** From the lowest mood to the highest. The labels add about 55. */
   height?: number;
-  /** Without it the line is one picture, which speaks its points and says what they average. */
+  /** Without it the line is one picture, which speaks its points. */
   onOpen?: (period: Period) => void;
 }
 
@@ -109,7 +109,7 @@ export function MoodLine({ series, height = 128, onOpen }: Props): ReactNode {
       <Measured height={FIGURE_HEIGHT + height + FOOT}>{draw}</Measured>
       <View style={{ paddingLeft: FACES_WIDTH }}>
         <TimeAxis series={series} />
-        {!onOpen && unit !== 'day' && (
+        {unit !== 'day' && (
           <Text centered variant="caption" tone="muted">
             {`Each point is a ${unit}’s average`}
           </Text>

@@ -1,7 +1,7 @@
 import { moodWords } from '../../core/diary/mood';
 import { counted } from '../../core/diary/text';
 import type { Range } from '../../core/insights/ranges';
-import { meanOf, moodOf, type Tally } from '../../core/insights/tally';
+import { meanOf, moodOf, totalOf, type Tally } from '../../core/insights/tally';
 import type { Span, Unit } from '../../core/insights/units';
 import type { Formats } from '../../ui/formats';
 
@@ -17,6 +17,12 @@ export const moodText = (tally: Tally): string =>
   tally.count === 0
     ? 'No entries'
     : `Mood ${meanText(tally)}, ${moodWords[moodOf(tally)]}, ${countText(tally)}`;
+
+/** Average 3.0 on the 23 days you recorded */
+export function averageText(days: readonly Tally[]): string {
+  const recorded = days.length === 1 ? 'day' : counted(days.length, 'day');
+  return `Average ${meanText(totalOf(days))} on the ${recorded} you recorded`;
+}
 
 export function periodName(span: Span, unit: Unit, formats: Formats): string {
   switch (unit) {

@@ -61,7 +61,7 @@ export class Backup {
     reaction(
       () => [device.connection, device.presence, owner.connected],
       () => this.syncQuietly(),
-      { signal, fireImmediately: true },
+      { signal, fireImmediately: !owner.isNew },
     );
     signal.addEventListener('abort', () => this.cancelTimer());
   }

@@ -73,7 +73,9 @@ export class Sync {
     }
 
     const snapshot = replica.snapshot(ledger.ahead);
-    if (this.notOnServer().length > 0 || idsBeyond(this.recent.snapshot, snapshot).length > 0) {
+    const differs =
+      this.notOnServer().length > 0 || idsBeyond(this.recent.snapshot, snapshot).length > 0;
+    if (differs || (this.recent === absent && ledger.etag !== null)) {
       this.recent = await this.push(recentPath, { ...this.recent, snapshot });
     }
     ledger.markSent(this.notOnServer());

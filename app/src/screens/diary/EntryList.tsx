@@ -48,7 +48,11 @@ export const EntryList = observer(function EntryList() {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: CHECK_IN_BUTTON_ROOM }}
+      contentContainerStyle={{
+        paddingLeft: GUTTER,
+        paddingRight: GUTTER,
+        paddingBottom: CHECK_IN_BUTTON_ROOM,
+      }}
       ListHeaderComponent={<ListHeader />}
       ListEmptyComponent={
         <EmptyState

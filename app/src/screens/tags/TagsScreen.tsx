@@ -32,7 +32,7 @@ export const TagsScreen = observer(function TagsScreen({ navigation }: ScreenPro
         recycleItems
         estimatedItemSize={56}
         style={{ flex: 1 }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER }}
+        contentContainerStyle={{ paddingLeft: GUTTER, paddingRight: GUTTER }}
         ListEmptyComponent={
           <EmptyState
             icon="pricetags-outline"

@@ -1,3 +1,8 @@
+import { crisis } from './crisis';
+import { diet } from './diet';
+import { relationships } from './relationships';
+import { wellbeing } from './wellbeing';
+
 export const categories = ['wellbeing', 'relationships', 'diet', 'crisis'] as const;
 export type Category = (typeof categories)[number];
 
@@ -17,7 +22,11 @@ export interface Exercise {
   suggestedMin: number;
 }
 
-export const exercises: readonly Exercise[] = [];
+const content = { wellbeing, relationships, diet, crisis };
+
+export const exercises: readonly Exercise[] = categories.flatMap((category) =>
+  content[category].map((exercise) => ({ ...exercise, category })),
+);
 
 const byId = new Map<string | null, Exercise>(exercises.map((exercise) => [exercise.id, exercise]));
 

@@ -17,6 +17,8 @@ export async function serveApp(serverAddress = ''): Promise<void> {
   console.log('Bundling the app. The first time takes about a minute.');
   const expo = runExpo(['start', '--localhost', '--port', String(PORT)], {
     EXPO_PUBLIC_DEV_SERVER: serverAddress,
+    // One bundle, as on a phone, so that nothing is left to fetch once the browser goes offline.
+    EXPO_NO_METRO_LAZY: '1',
   });
   const running = new AbortController();
   const exited = once(expo, 'exit').then(() => running.abort());
@@ -36,9 +38,7 @@ export async function serveApp(serverAddress = ''): Promise<void> {
 async function bundled() {
   const get = async (path: string) => (await fetch(`http://127.0.0.1:${PORT}${path}`)).text();
   try {
-    const entry = /<script src="(.+?)"/.exec(await get('/'))?.[1] ?? '/';
-    await get(entry);
-    await get(entry.replace('index.ts', 'page/launchInBrowser'));
+    await get(/<script src="(.+?)"/.exec(await get('/'))?.[1] ?? '/');
     return true;
   } catch {
     return false;

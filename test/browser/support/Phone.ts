@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import type { Mood } from '../../../app/src/core/diary/mood';
+import { moodWords, type Mood } from '../../../app/src/core/diary/mood';
 import type { PhoneSettings } from '../../../dev/browser/Simulator';
 import type { SampleEntry } from '../../../dev/sample/addEntries';
 import { sampleDiary } from '../../../dev/sample/sampleDiary';
@@ -8,7 +8,6 @@ import { sampleDiary } from '../../../dev/sample/sampleDiary';
 export const EMAIL = 'diarist@example.com';
 export const PASSWORD = 'kettle window harbour moss';
 
-const MOOD_WORDS = ['Very low', 'Low', 'Okay', 'Good', 'Very good'];
 const SHOWING = ':not([aria-hidden=true] *, [inert] *):visible';
 
 interface Review {
@@ -105,7 +104,7 @@ export class Phone {
 
   /** Fills in Review, or a check-in. */
   async describe({ mood = 3, title, tags = [] }: Review = {}) {
-    await this.page.getByRole('radio', { name: MOOD_WORDS[mood - 1], exact: true }).click();
+    await this.page.getByRole('radio', { name: moodWords[mood], exact: true }).click();
     if (title) await this.field('Title').fill(title);
     for (const tag of tags) {
       await this.field('Add a tag').fill(tag);

@@ -4,7 +4,13 @@ import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Database } from './db/Database';
 
-type JobName = 'purgeAccounts' | 'runErasures' | 'sweepFiles' | 'forgetAttempts';
+export type JobName = 'purgeAccounts' | 'runErasures' | 'sweepFiles' | 'forgetAttempts';
+
+/** Left to itself, the runner stops for good when the database goes away in the middle of a job. */
+const replaceLostWorkers: GraphileConfig.Plugin = {
+  name: 'replaceLostWorkers',
+  worker: { middleware: { poolWorkerPrematureExit: (_, event) => event.replaceWithNewWorker() } },
+};
 
 /** Asks for a run as soon as the transaction commits. */
 export async function enqueue(db: Database, name: JobName): Promise<void> {
@@ -28,6 +34,7 @@ export async function startJobs(
     concurrency: 2,
     pollInterval: 10_000,
     noHandleSignals: true,
+    preset: { plugins: [replaceLostWorkers] },
     // Its own messages quote errors, which can name a file.
     logger: new Logger(() => (level: string, _message, details) => {
       if (level === 'error') log.error({ err: details?.error }, 'background work failed');

@@ -10,6 +10,6 @@ try {
   await stopRequested;
   await server.stop();
 } catch (error) {
-  console.error(`The server cannot run: ${(error as Error).message}`);
+  console.error(`The server cannot run. ${(error as Error).message}`);
   process.exit(1);
 }

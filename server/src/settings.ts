@@ -62,7 +62,7 @@ export const settingsSchema = fields.superRefine(
   { when: () => true },
 );
 
-const variableFor = (name: string) => name.replace(/[A-Z]/g, '_$&').toUpperCase();
+export const variableFor = (name: string): string => name.replace(/[A-Z]/g, '_$&').toUpperCase();
 
 /** `databaseUrl` comes from DATABASE_URL, and so on. Throws, naming all that is missing or wrong. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -73,5 +73,5 @@ export function readSettings(environment: Record<string, string | undefined>): S
   const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
   if (data) return data;
   const faults = error.issues.map(({ path, message }) => `${variableFor(path.join())} ${message}`);
-  throw new Error(['check these settings.', ...faults].join('\n  '));
+  throw new Error(['Check these settings:', ...faults].join('\n  '));
 }

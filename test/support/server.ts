@@ -22,6 +22,12 @@ export async function createTestSite(overrides: Partial<SettingsInput> = {}) {
     /** The code that the operator would hand out under `admission: 'invitation'`. */
     invite: (email: string) =>
       admissionCode(settings.serverSecret, 'invitation', email, Date.now()),
+    cutDatabaseConnections: async () =>
+      query(
+        await findPostgres(),
+        `select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user`,
+        [name],
+      ),
     remove: async () => {
       await query(await findPostgres(), `drop database if exists ${name} with (force)`);
       await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });

@@ -41,7 +41,6 @@ export function serveAccounts(app: App, accounts: Accounts, sessions: Sessions):
   });
 
   app.get(accountRoutes.account, {
-    // It holds key material, which a phone that was signed out must not see for a moment longer.
     config: { access: 'signed-in' },
     schema: { summary: 'Describe the account', response: { 200: accountStatus } },
     handler: ({ caller }) => accounts.status(caller),

@@ -27,7 +27,7 @@ export async function openDatabase(settings: Settings): Promise<{ db: Database; 
   if (error) {
     await pool.end();
     const { message, code } = error as NodeJS.ErrnoException;
-    throw new Error(`the database at DATABASE_URL is not usable (${message || code}).`);
+    throw new Error(`The database at DATABASE_URL is not usable (${message || code}).`);
   }
   return { db, pool };
 }

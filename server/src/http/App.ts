@@ -8,7 +8,6 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { Refusal } from '../Refusal';
 import type { Settings } from '../settings';
 import { loggerOptions, logRequest, type LogDestination } from './logging';
 import { sendError } from './sendError';
@@ -44,7 +43,6 @@ export async function createApp(settings: Settings, log?: LogDestination): Promi
 
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler((request, reply) => sendError(new Refusal('not-found'), request, reply));
   app.addHook('onResponse', logRequest);
   await app.register(helmet);
   if (settings.corsOrigins.length > 0) await allowOrigins(app, settings.corsOrigins);
@@ -68,6 +66,7 @@ async function allowOrigins(app: App, origins: string[]) {
       'Upload-Offset',
     ],
     maxAge: 86_400,
+    strictPreflight: false,
   });
 }
 

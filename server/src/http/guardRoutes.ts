@@ -21,6 +21,9 @@ declare module 'fastify' {
 /** How long reads go on trusting a token that was found good. */
 const LATELY_MS = 4000;
 
+const tokenIn = ({ headers }: FastifyRequest) =>
+  /^Bearer (.+)/i.exec(headers.authorization ?? '')?.[1] ?? '';
+
 /** Holds every route to the `access` that it states, before its body is read. */
 export function guardRoutes(app: App, sessions: Sessions, settings: Settings): void {
   let lately = { until: 0, verified: new Map<string, Claims['access']>() };
@@ -54,9 +57,14 @@ export function guardRoutes(app: App, sessions: Sessions, settings: Settings): v
   app.addHook('onRoute', ({ url, config }) => {
     if (!config?.access) throw new Error(`${url} does not state its access`);
   });
+  // Anything else under /v1 might be a misspelling of someone's upload, and is refused as one.
+  app.setNotFoundHandler(async (request) => {
+    if (!request.url.startsWith('/v1/')) throw new Refusal('not-found');
+    await sessions.authenticate(tokenIn(request));
+    throw new Refusal('forbidden');
+  });
   app.addHook('onRequest', (request, reply) => {
     reply.header('cache-control', 'no-store, no-transform');
-    const token = /^Bearer (.+)/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    return checks[request.routeOptions.config.access ?? 'public'](token, request);
+    return checks[request.routeOptions.config.access ?? 'public'](tokenIn(request), request);
   });
 }

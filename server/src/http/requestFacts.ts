@@ -22,6 +22,9 @@ export function idInPath({ params }: FastifyRequest): string {
 /** Ends cleanly where the connection drops. Giving up on it leaves the connection open to answer. */
 export function bodyOf({ raw }: FastifyRequest): Readable {
   const body = raw.pipe(new PassThrough(), { end: false });
-  finished(raw, () => body.end());
+  finished(raw, () => {
+    raw.unpipe(body);
+    body.end();
+  });
   return body;
 }

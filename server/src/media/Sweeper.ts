@@ -16,7 +16,7 @@ export class Sweeper {
 
   async sweep(expiryDays: number): Promise<void> {
     for (const file of await idleFor(this.db, 'unfinished', expiryDays))
-      await abandon(this.db, file);
+      await abandon(this.db, file, ({ received }) => received === file.received);
 
     // One file that cannot be removed does not keep the others.
     let failure: Error | undefined;

@@ -54,7 +54,7 @@ export class Uploads {
       if (!(await index.advance(this.db, file.id, progress))) throw new Refusal('not-found');
       return { ...file, ...progress };
     } catch (error) {
-      await this.abandon(caller, { ...file, received: 0 });
+      await this.abandon(caller, file);
       throw error;
     }
   }
@@ -98,14 +98,14 @@ export class Uploads {
       if ((await this.append(caller, upload, body, holds)) < size) throw new Refusal('bad-request');
       return file.id;
     } catch (error) {
-      await this.abandon(caller, { ...file, received: 0 });
+      await this.abandon(caller, file);
       const overtaken = error instanceof Refusal && error.code === 'not-found';
       throw overtaken ? new Refusal('precondition-failed') : error;
     }
   }
 
   /** Drops an unfinished upload, and any bytes that it wrote after something else dropped it. */
-  async abandon({ userId }: Caller, upload: Omit<Upload, 'receipts'>): Promise<void> {
+  async abandon({ userId }: Caller, upload: index.FileVersion): Promise<void> {
     await index.abandon(this.db, { ...upload, account_id: userId });
     if (!(await index.liveById(this.db, upload.id))) await this.sweeper.tryToPurge([upload]);
   }
@@ -120,10 +120,9 @@ export class Uploads {
       return progress;
     } catch (error) {
       if (!(error instanceof BytesMissing)) throw error;
+      body.resume();
       // An earlier request may have put the file in place, and failed before it could commit.
-      for await (const found of this.storage.list(key))
-        if (found.size === size) return { received: size, receipts };
-      return null;
+      return (await this.storage.isFinished(key, size)) ? { received: size, receipts } : null;
     }
   }
 

@@ -10,6 +10,14 @@ export type FileVersion = Pick<FileRow, 'id' | 'path' | 'size'>;
 /** Each version of a path has a key of its own, so a new one never touches the one being served. */
 export const storageKey = ({ path, id }: FileVersion): string => `${path}.${id}`;
 
+export function versionFor(key: string, size: number): FileVersion | undefined {
+  const [, path, id] = /^(.+)\.([\da-f-]{36})$/.exec(key) ?? [];
+  return path && id ? { id, path, size } : undefined;
+}
+
+export const ownedBy = (db: Database, userId: string): Promise<FileRow[]> =>
+  db.selectFrom('files').selectAll().where('account_id', '=', userId).execute();
+
 export const storedAt = (db: Database, path: string): Promise<FileVersion | undefined> =>
   db
     .selectFrom('files')
@@ -95,7 +103,10 @@ export async function publish(transaction: Database, { id, size }: FileVersion):
 }
 
 /** Hides live files and frees their quota. Gives them back, for their bytes to be removed. */
-export async function discard(transaction: Database, files: FileRow[]): Promise<FileRow[]> {
+export async function discard(
+  transaction: Database,
+  files: (FileVersion & { account_id: string })[],
+): Promise<FileVersion[]> {
   for (const { id, account_id, size } of files) {
     await transaction
       .updateTable('files')
@@ -107,16 +118,16 @@ export async function discard(transaction: Database, files: FileRow[]): Promise<
   return files;
 }
 
-/** Discards an upload on the server's own behalf, unless it has moved on from `received`. */
+/** Discards an upload if, once the account is locked, it is still unfinished and `unwanted`. */
 export const abandon = (
   db: Database,
-  { id, account_id, received }: Pick<FileRow, 'id' | 'account_id' | 'received'>,
-): Promise<FileRow[]> =>
+  { id, account_id }: Pick<FileRow, 'id' | 'account_id'>,
+  unwanted: (file: FileRow) => boolean = () => true,
+): Promise<void> =>
   db.transaction().execute(async (transaction) => {
     await lockAccount(transaction, account_id);
     const file = await liveById(transaction, id);
-    const unmoved = file?.state === 'unfinished' && file.received === received;
-    return discard(transaction, unmoved ? [file] : []);
+    if (file?.state === 'unfinished' && unwanted(file)) await discard(transaction, [file]);
   });
 
 export async function forget(db: Database, id: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { createWriteStream } from 'node:fs';
 import { access, constants, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
-import { dirname, join, relative, sep } from 'node:path';
+import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { BytesMissing, type Progress, type Storage } from './Storage';
@@ -45,21 +45,23 @@ export class DiskStorage implements Storage {
     await syncFolderOf(file);
   }
 
+  async isFinished(key: string, size: number): Promise<boolean> {
+    const file = join(this.root, key);
+    if ((await stat(file).catch(allowMissing))?.size !== size) return false;
+    await syncFolderOf(file);
+    return true;
+  }
+
   async read(key: string, start: number, end: number): Promise<Readable> {
     const file = await open(join(this.root, key)).catch(rethrowMissing);
     return file.createReadStream({ start, end, highWaterMark });
   }
 
-  async *list(prefix: string): AsyncIterable<{ key: string; size: number }> {
-    const folder = join(this.root, prefix.slice(0, prefix.lastIndexOf('/') + 1));
-    const entries = await readdir(folder, { recursive: true, withFileTypes: true }).catch(
-      (error: Error) => (isMissing(error) ? [] : Promise.reject(error)),
-    );
-    for (const entry of entries) {
-      const file = join(entry.parentPath, entry.name);
-      const key = relative(this.root, file).replaceAll(sep, '/');
-      if (entry.isFile() && key.startsWith(prefix) && !key.endsWith(UNFINISHED))
-        yield { key, size: (await stat(file)).size };
+  async *list(folder: string): AsyncIterable<{ key: string; size: number }> {
+    const names = await readdir(join(this.root, folder), { recursive: true }).catch(allowMissing);
+    for (const key of (names ?? []).map((name) => folder + name)) {
+      const entry = await stat(join(this.root, key)).catch(allowMissing);
+      if (entry?.isFile() && !key.endsWith(UNFINISHED)) yield { key, size: entry.size };
     }
   }
 
@@ -81,8 +83,11 @@ async function syncFolderOf(file: string) {
   await folder.sync().finally(() => folder.close());
 }
 
-const isMissing = (error: NodeJS.ErrnoException) => error.code === 'ENOENT';
+function allowMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+}
 
 function rethrowMissing(error: Error): never {
-  throw isMissing(error) ? new BytesMissing() : error;
+  allowMissing(error);
+  throw new BytesMissing();
 }

@@ -61,6 +61,11 @@ export class S3Storage implements Storage {
       .catch(rethrowMissing);
   }
 
+  async isFinished(Key: string, size: number): Promise<boolean> {
+    const object = await this.s3.headObject({ ...this.bucket, Key }).catch(allowMissing);
+    return object?.ContentLength === size;
+  }
+
   async read(Key: string, start: number, end: number): Promise<Readable> {
     const { Body } = await this.s3
       .getObject({ ...this.bucket, Key, Range: `bytes=${start}-${end}` })
@@ -79,9 +84,7 @@ export class S3Storage implements Storage {
       Prefix,
     });
     for (const { Key, UploadId } of Uploads)
-      await this.s3
-        .abortMultipartUpload({ ...this.bucket, Key, UploadId })
-        .catch((error: Error) => isMissing(error) || Promise.reject(error));
+      await this.s3.abortMultipartUpload({ ...this.bucket, Key, UploadId }).catch(allowMissing);
     if (IsTruncated && Uploads.length > 0) return this.remove(Prefix);
 
     for await (const { key } of this.list(Prefix))
@@ -115,8 +118,11 @@ async function* inParts(body: AsyncIterable<Buffer>) {
   if (length > 0) yield Buffer.concat(chunks);
 }
 
-const isMissing = ({ name }: Error) => ['NoSuchKey', 'NoSuchUpload', 'InvalidPart'].includes(name);
+function allowMissing(error: Error): undefined {
+  if (!['NotFound', 'NoSuchKey', 'NoSuchUpload', 'InvalidPart'].includes(error.name)) throw error;
+}
 
 function rethrowMissing(error: Error): never {
-  throw isMissing(error) ? new BytesMissing() : error;
+  allowMissing(error);
+  throw new BytesMissing();
 }

@@ -19,10 +19,12 @@ export interface Storage {
   append(key: string, size: number, from: Progress, body: Readable): Promise<Progress>;
   /** Durably puts the file in place. Until then it is neither read nor listed. */
   finish(key: string, progress: Progress): Promise<void>;
+  /** Whether the file is durably in place, at that size. */
+  isFinished(key: string, size: number): Promise<boolean>;
   /** From `start` to `end`, both included. */
   read(key: string, start: number, end: number): Promise<Readable>;
-  /** The finished files whose keys start with `prefix`. */
-  list(prefix: string): AsyncIterable<{ key: string; size: number }>;
+  /** The finished files in and below a folder. */
+  list(folder: string): AsyncIterable<{ key: string; size: number }>;
   /** Removes a key, or a folder if it ends in a slash, finished or not. Safe to repeat. */
   remove(keyOrFolder: string): Promise<void>;
   /** Rejects if the storage cannot be reached. */

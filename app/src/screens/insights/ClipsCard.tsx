@@ -27,7 +27,7 @@ export function ClipsCard({ graphs }: { graphs: Graphs }): ReactNode {
       first={graphs.clips}
       finest="week"
       title={(unit) => `Clips per ${unit}`}
-      summary={`${counted(clipsOn(graphs.days), 'clip')} in all, not counting check-ins`}
+      summary={`${counted(clipsOn(graphs.days), 'clip')} in this range`}
       describe={describe}
       onOpen={open}
     >

@@ -9,6 +9,8 @@ import { Targets, type Target } from './Targets';
 
 const HEIGHT = 88;
 const WIDEST = 28;
+/** As a share of the font's size, with a little room. */
+const DIGIT_WIDTH = 0.72;
 
 interface Props {
   bars: (Target & { value: number; figure: string; color: string })[];
@@ -23,9 +25,11 @@ export function Columns({ bars, max }: Props): ReactNode {
     const step = width / bars.length;
     const barWidth = Math.min(WIDEST, step * 0.6);
     const placed = bars.map((bar, index) => ({ ...bar, x: (index + 0.5) * step }));
+    const longest = Math.max(...bars.map(({ figure }) => figure.length));
+    const figureSize = step / longest / DIGIT_WIDTH;
     return (
       <>
-        <Drawing top={FIGURE_HEIGHT}>
+        <Drawing top={FIGURE_HEIGHT} left={(step - barWidth) / 2}>
           <BarChart
             {...bareBars}
             data={bars.map(({ value, color }) => ({ value, frontColor: color }))}
@@ -34,13 +38,17 @@ export function Columns({ bars, max }: Props): ReactNode {
             height={HEIGHT}
             barWidth={barWidth}
             spacing={step - barWidth}
-            initialSpacing={(step - barWidth) / 2}
             barBorderTopLeftRadius={6}
             barBorderTopRightRadius={6}
           />
         </Drawing>
         {placed.map(({ x, value, figure }, index) => (
-          <Figure key={index} x={x} y={FIGURE_HEIGHT + (1 - value / max) * HEIGHT}>
+          <Figure
+            key={index}
+            size={figureSize}
+            x={x}
+            y={FIGURE_HEIGHT + (1 - value / max) * HEIGHT}
+          >
             {figure}
           </Figure>
         ))}

@@ -7,7 +7,6 @@ import { ranges, shortestWithTrends, type Range } from '../../core/insights/rang
 import { Chip, Chips } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { useSession } from '../context';
 import { HelpLink } from '../HelpLink';
 import { TooFew } from './TooFew';
@@ -55,17 +54,12 @@ const Insights = memo(function Insights({ entries, tagsById, today }: Props) {
         ))}
       </Chips>
       {graphs ? (
-        <Trends key={range} graphs={graphs} />
+        <>
+          <Trends key={range} graphs={graphs} />
+          <YearCard entries={entries} today={today} />
+        </>
       ) : (
         <TooFew longer={shortestWithTrends(entries, today)} onChoose={setRange} />
-      )}
-      {graphs && (
-        <>
-          <YearCard entries={entries} today={today} />
-          <Text centered variant="caption" tone="muted">
-            These graphs are for your own reflection.
-          </Text>
-        </>
       )}
     </>
   );

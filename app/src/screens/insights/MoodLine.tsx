@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useFormats } from '../context';
 import { TimeAxis } from './Axis';
-import { Drawing } from './Drawing';
+import { Drawing, still } from './Drawing';
 import { Figure, FIGURE_HEIGHT } from './Figure';
 import { Measured } from './Measured';
 import { Targets } from './Targets';
@@ -49,8 +49,9 @@ export function MoodLine({ series, height = 128, onOpen }: Props): ReactNode {
     const yOf = (mean: number): number => FIGURE_HEIGHT + (1 - (mean - 1) / STEPS) * height;
     return (
       <>
-        <Drawing top={FIGURE_HEIGHT}>
+        <Drawing>
           <LineChart
+            {...still}
             data={periods.map((period) => ({ value: period.count ? meanOf(period) : undefined }))}
             interpolateMissingValues={false}
             extrapolateMissingValues={false}
@@ -58,8 +59,6 @@ export function MoodLine({ series, height = 128, onOpen }: Props): ReactNode {
             height={height}
             spacing={step}
             initialSpacing={step / 2}
-            endSpacing={0}
-            disableScroll
             // With no value at all, the chart would draw a line along zero.
             color={points.length > 0 ? theme.accent : 'transparent'}
             thickness={2}
@@ -69,8 +68,7 @@ export function MoodLine({ series, height = 128, onOpen }: Props): ReactNode {
             maxValue={STEPS}
             noOfSections={STEPS}
             noOfSectionsBelowXAxis={0}
-            yAxisExtraHeight={0}
-            yAxisThickness={0}
+            yAxisExtraHeight={FIGURE_HEIGHT}
             yAxisLabelWidth={FACES_WIDTH}
             yAxisLabelTexts={moods.map((mood) => moodEmoji[mood])}
             yAxisTextStyle={{ width: FACES_WIDTH, fontSize: 15, color: theme.text }}

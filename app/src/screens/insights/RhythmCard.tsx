@@ -24,7 +24,7 @@ export function RhythmCard({ title, groups, span, children }: Props): ReactNode 
   const openDiary = useOpenDiary();
   if (groups.every(({ count }) => count === 0)) return null;
   return (
-    <GraphCard title={title} summary="Averages, with the number of entries in brackets">
+    <GraphCard title={title} summary="Average mood (number of entries)">
       <Columns
         max={moods.length}
         bars={groups.map((group) => ({

@@ -35,7 +35,7 @@ export function TagBar(props: TagBarProps): ReactNode {
         height: length,
         transform: [{ rotate: '90deg' }],
         borderRadius: radius.round,
-        backgroundColor: theme.background,
+        backgroundColor: `${theme.line}80`,
       }}
     >
       <Drawing>

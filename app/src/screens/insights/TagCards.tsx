@@ -20,7 +20,7 @@ export function MoodByTagCard({ graphs }: { graphs: Graphs }): ReactNode {
     <TagCard
       graphs={graphs}
       title="Mood by tag"
-      summary="The average for each of your most used tags"
+      summary="Averages for your most used tags"
       whenEmpty="Tag a few entries to see how you rated each tag."
       order={(a, b) => meanOf(b) - meanOf(a)}
       barOf={(group) => ({

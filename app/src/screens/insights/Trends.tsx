@@ -18,6 +18,9 @@ export const Trends = memo(function Trends({ graphs }: { graphs: Graphs }) {
   return (
     <>
       <MoodCard graphs={graphs} />
+      <Text centered variant="caption" tone="muted">
+        These graphs are for your own reflection.
+      </Text>
       {observations.map((observation, index) => (
         <ObservationCard key={index} observation={observation} span={span} />
       ))}

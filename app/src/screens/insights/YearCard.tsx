@@ -31,13 +31,13 @@ export const YearCard = memo(function YearCard({ entries, today }: Props) {
 
   return (
     <GraphCard title={TITLE} summary="Each day in its mood. Tap a month to see its days.">
-      <Row wrap gap={0} style={{ marginHorizontal: -6, alignItems: 'flex-start' }}>
+      <Row wrap gap={0} style={{ marginHorizontal: -8, alignItems: 'flex-start' }}>
         {year.periods.map((month) => (
           <Tap
             key={month.span.from}
             label={`${formats.day(month.span.from, 'month')}, ${moodText(month)}`}
             onPress={() => choose(month.span.from)}
-            style={{ width: '33.33%', gap: 2, paddingHorizontal: 6, paddingTop: 4 }}
+            style={{ width: '33.33%', gap: 2, paddingHorizontal: 8, paddingVertical: 4 }}
           >
             <Text variant="label" maxFontSizeMultiplier={1.6}>
               {formats.day(month.span.from, 'shortMonth')}

@@ -1,6 +1,76 @@
-import type { ReactNode } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { runningTime } from '../../core/appointment/bounds';
+import { counted } from '../../core/diary/text';
+import { Button } from '../../ui/Button';
+import { formatDuration } from '../../ui/formats';
+import { ChoiceRow, List, ListRow, SwitchRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { useFormats, useSession } from '../context';
+import { DateChoices } from '../diary/DateChoices';
+import { StartButton } from '../presentation/StartButton';
+import type { ScreenProps } from '../routes';
+import { FinishSheet } from './FinishSheet';
+import { SummaryCards } from './SummaryCards';
 
-export function SummaryScreen(): ReactNode {
-  return <Screen title="Summary">{null}</Screen>;
-}
+/** The only way to present an appointment, so the summary is always seen by its owner first. */
+export const SummaryScreen = observer(function SummaryScreen({
+  navigation,
+}: ScreenProps<'Summary'>) {
+  const { appointment } = useSession();
+  const formats = useFormats();
+  const [picking, setPicking] = useState(false);
+  const { playlist, choices, range, past } = appointment;
+  const sinceLast = past.length > 0 && choices.range === null;
+  const clips = `${counted(playlist.length, 'clip')} (${formatDuration(runningTime(playlist))})`;
+
+  return (
+    <Screen
+      title="Preview"
+      onBack={() => navigation.goBack()}
+      footer={<StartButton opensOnSummary extracts={playlist} />}
+    >
+      <Text variant="small" tone="muted">
+        {`They will see this summary${playlist.length > 0 ? `, then ${clips}` : ''}. Private entries are left out, and nothing is sent anywhere.`}
+      </Text>
+      <SummaryCards />
+      <List>
+        <ListRow
+          icon="calendar-outline"
+          title="Dates"
+          detail={sinceLast ? 'Since my last appointment' : formats.range(range)}
+          onPress={() => setPicking(true)}
+        />
+        <SwitchRow
+          icon="pricetags-outline"
+          title="Show my tags"
+          value={choices.showsTags}
+          onChange={(showsTags) => appointment.choose({ showsTags })}
+        />
+      </List>
+      {picking && (
+        <Sheet
+          title="Dates"
+          onClose={() => setPicking(false)}
+          footer={<Button label="Done" onPress={() => setPicking(false)} />}
+        >
+          {past.length > 0 && (
+            <ChoiceRow
+              role="radio"
+              title="Since my last appointment"
+              checked={sinceLast}
+              onPress={() => appointment.choose({ range: null })}
+            />
+          )}
+          <DateChoices
+            value={range.from === null ? null : range}
+            onChange={(chosen) => appointment.choose({ range: chosen ?? { from: null, to: null } })}
+          />
+        </Sheet>
+      )}
+      <FinishSheet open={appointment.presented} onClose={() => appointment.setPresented(false)} />
+    </Screen>
+  );
+});

@@ -60,12 +60,9 @@ export class Playhead {
     if (this.loaded) this.view?.seekTo(this.positionSec);
   }
 
-  /** Pauses on whichever end moved, to show what is there. */
   setBounds(bounds: Bounds): void {
-    const moved = bounds.startSec === this.startSec ? bounds.endSec : bounds.startSec;
     this.bounds = bounds;
     this.pause();
-    this.seekTo(moved);
   }
 
   noteLoaded(durationSec: number | null): void {

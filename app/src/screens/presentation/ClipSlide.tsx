@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import type { Extract } from '../../core/appointment/bounds';
+import { useOutOfSight } from '../../ui/Layer';
+import { ClipPicture } from '../player/ClipPicture';
+import { Playhead } from '../player/Playhead';
+import { Controls, type Steps } from './Controls';
+import type { LongPress } from './useLongPress';
+
+interface Props extends Steps {
+  extract: Extract;
+  /** It follows on from something that the viewer did. */
+  startsPlaying: boolean;
+  hold: LongPress;
+}
+
+export function ClipSlide({ extract, startsPlaying, hold, ...steps }: Props): ReactNode {
+  const { clip, bounds } = extract;
+  const outOfSight = useOutOfSight();
+  const [playhead] = useState(() => {
+    const fresh = new Playhead(clip.durationSec, bounds, steps.onNext);
+    if (startsPlaying && !outOfSight) fresh.play();
+    return fresh;
+  });
+
+  return (
+    <View role="main" aria-label="Presentation" style={{ flex: 1 }}>
+      <Pressable
+        {...hold.handlers}
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => playhead.toggle()}
+        style={StyleSheet.absoluteFill}
+      >
+        {!outOfSight && <ClipPicture clip={clip} playhead={playhead} />}
+      </Pressable>
+      <Controls playhead={playhead} {...steps} />
+    </View>
+  );
+}

@@ -43,6 +43,13 @@ const preferences = record.extend({
   helpCountry: z.string().nullable().default(null),
   helpWhileLocked: z.boolean().default(false),
   messageClipId: id.nullable().default(null),
+  /** What the appointment's summary covers. A null range is the time since the last one. */
+  summary: z
+    .object({
+      range: z.object({ from: day.nullable(), to: day.nullable() }).nullable(),
+      showsTags: z.boolean(),
+    })
+    .default({ range: null, showsTags: false }),
   /** Weekdays count from Monday as 0. */
   reminder: z
     .object({ on: z.boolean(), minuteOfDay: z.int(), weekdays: z.array(z.int()) })

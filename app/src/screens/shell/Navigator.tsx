@@ -32,8 +32,10 @@ const Stack = createNativeStackNavigator<Routes>();
 /** Being signed in decides which routes exist. */
 export function Navigator({ session }: { session: Session | null }): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
+  // Swiping back from anywhere, as iOS 26 does by default, would steal drags from the seek bar.
+  const options = { headerShown: false, fullScreenGestureEnabled: false, animation } as const;
   return (
-    <Stack.Navigator key={session?.id} screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator key={session?.id} screenOptions={options}>
       {session ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,0 +1,93 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { countries, ELSEWHERE, HELPLINE_DIRECTORY, type Country } from '../../core/care/countries';
+import type { Help } from '../../core/care/Help';
+import { Button, TextButton } from '../../ui/Button';
+import { Column, Row } from '../../ui/layout';
+import { ChoiceRow } from '../../ui/List';
+import { Problem } from '../../ui/Problem';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { useReachOut } from './useReachOut';
+
+const choices = [...countries, { code: ELSEWHERE, name: 'Somewhere else' }];
+
+export const Helplines = observer(function Helplines({ help }: { help: Help }) {
+  const [choosing, setChoosing] = useState(false);
+  const { country, region } = help;
+
+  return (
+    <Column gap={0} style={{ marginBottom: -12 }}>
+      <Numbers key={region} country={country} />
+      <Row>
+        <Text variant="caption" tone="muted">
+          {whoseNumbers(help)}
+        </Text>
+        <TextButton
+          small
+          label="Change"
+          spoken="Change country"
+          onPress={() => setChoosing(true)}
+        />
+      </Row>
+      {choosing && (
+        <Sheet title="Where are you?" onClose={() => setChoosing(false)}>
+          <Column role="radiogroup" aria-label="Country" gap={0}>
+            {choices.map(({ code, name }) => (
+              <ChoiceRow
+                key={code}
+                role="radio"
+                title={name}
+                checked={code === (country?.code ?? ELSEWHERE)}
+                onPress={() => {
+                  help.chooseRegion(code);
+                  setChoosing(false);
+                }}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </Column>
+  );
+});
+
+function whoseNumbers({ country, region }: Help): string {
+  if (country) return `Numbers for ${country.article ? 'the ' : ''}${country.name}`;
+  return `The app has no numbers for your country${region === ELSEWHERE ? '' : ` (${region})`}`;
+}
+
+function Numbers({ country }: { country: Country | undefined }): ReactNode {
+  const { call, text, visit, problem } = useReachOut();
+  const line = `${country?.support.name ?? 'the support line'}, ${country?.support.number}`;
+  return (
+    <Column>
+      {country ? (
+        <>
+          <Button
+            kind="urgent"
+            icon="call"
+            label={`Call ${country.emergency}`}
+            onPress={() => call(country.emergency)}
+          />
+          <Button icon="call" label={`Call ${line}`} onPress={() => call(country.support.number)} />
+          {country.support.takesTexts && (
+            <Button
+              kind="secondary"
+              icon="chatbubble"
+              label={`Text ${line}`}
+              onPress={() => text(country.support.number)}
+            />
+          )}
+        </>
+      ) : (
+        <Button
+          icon="globe-outline"
+          label={`Open ${HELPLINE_DIRECTORY}`}
+          onPress={() => visit(HELPLINE_DIRECTORY)}
+        />
+      )}
+      <Problem>{problem}</Problem>
+    </Column>
+  );
+}

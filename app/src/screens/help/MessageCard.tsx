@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import type { Clip } from '../../core/diary/records';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Column } from '../../ui/layout';
+import { Tap } from '../../ui/Tap';
+import { Text } from '../../ui/Text';
+import { Thumbnail } from '../entry/Thumbnail';
+import { ClipPicture } from '../player/ClipPicture';
+import { PlayerFrame } from '../player/PlayerFrame';
+import { Playhead } from '../player/Playhead';
+
+/** One tap plays it, in place. It can show while locked, so it gives no title, date or mood. */
+export function MessageCard({ clip }: { clip: Clip }): ReactNode {
+  const [playhead] = useState(() => new Playhead(clip.durationSec));
+  const [opened, setOpened] = useState(false);
+  const play = (): void => {
+    playhead.play();
+    setOpened(true);
+  };
+
+  return opened ? (
+    <PlayerFrame playhead={playhead}>
+      <ClipPicture clip={clip} playhead={playhead} />
+    </PlayerFrame>
+  ) : (
+    <Tap label="Play a message from you" onPress={play}>
+      <Card gap={12} style={{ flexDirection: 'row', alignItems: 'center', padding: 10 }}>
+        <Thumbnail clip={clip} />
+        <Column grow gap={2}>
+          <Text variant="strong">A message from you</Text>
+          <Text variant="caption" tone="muted">
+            Recorded on a better day
+          </Text>
+        </Column>
+        <Icon name="play-circle" size={44} tone="accent" />
+      </Card>
+    </Tap>
+  );
+}

@@ -10,6 +10,8 @@ export const buildServer = () => promisify(execFile)('npm', ['run', 'build']);
 const environmentFor = (settings: Partial<SettingsInput>) =>
   Object.fromEntries([
     ...Object.entries(process.env).filter(([name]) => /^(PG|HOME$|AWS_EC2_METADATA)/.test(name)),
+    // The AWS SDK greets Node 20 with eight lines at every start.
+    ['NODE_OPTIONS', '--no-warnings'],
     ...Object.entries(settings).map(([name, value]) => [variableFor(name), String(value)]),
   ]) as NodeJS.ProcessEnv;
 

@@ -119,10 +119,11 @@ export class Uploads {
       if (progress.received === size) await this.storage.finish(key, progress);
       return progress;
     } catch (error) {
-      if (!(error instanceof BytesMissing)) throw error;
       body.resume();
-      // An earlier request may have put the file in place, and failed before it could commit.
-      return (await this.storage.isFinished(key, size)) ? { received: size, receipts } : null;
+      // A reply was lost, or an earlier request put the file in place and failed before its commit.
+      if (await this.storage.isFinished(key, size)) return { received: size, receipts };
+      if (error instanceof BytesMissing) return null;
+      throw error;
     }
   }
 

@@ -51,6 +51,8 @@ export function serveUploads(app: App, uploads: Uploads, locker: Locker, maxSize
       webRequest(request, upload ? upload.id : ''),
     );
     if (!ok) throw new Refusal(tusRefusals[status] ?? 'bad-request');
+    if (keptNothing(request, headers))
+      throw new Refusal('bad-request', 'Send at least 5 MiB at a time, except at the end.');
     for (const [name, value] of headers)
       if (/^(tus-|upload-|location|connection)/.test(name)) reply.header(name, value);
     return reply.code(status).send();
@@ -67,6 +69,13 @@ export function serveUploads(app: App, uploads: Uploads, locker: Locker, maxSize
     });
   }
 }
+
+/** Of a part that was not interrupted. It was too small for S3, and its sender would loop for ever. */
+const keptNothing = ({ method, headers: sent }: FastifyRequest, answered: Headers) =>
+  method === 'PATCH' &&
+  sent['content-length'] !== '0' &&
+  sent['upload-offset'] === answered.get('upload-offset') &&
+  answered.get('connection') !== 'close';
 
 function webRequest(request: FastifyRequest, id: string) {
   const { method } = request;

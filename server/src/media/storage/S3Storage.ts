@@ -1,7 +1,6 @@
 import type { Readable } from 'node:stream';
 import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { UPLOAD_PART_BYTES } from '@diary/protocol';
-import { Refusal } from '../../Refusal';
 import type { Settings } from '../../settings';
 import { BytesMissing, type Progress, type Storage } from './Storage';
 
@@ -40,13 +39,10 @@ export class S3Storage implements Storage {
 
   async append(key: string, size: number, from: Progress, body: Readable): Promise<Progress> {
     let progress = from;
-    for await (const part of inParts(body)) {
+    for await (const part of inParts(body))
+      // S3 takes a short part only at the end of a file, so any other remainder is dropped.
       if (part.length === UPLOAD_PART_BYTES || progress.received + part.length === size)
         progress = await this.addPart(key, progress, part);
-      // A short remainder is dropped. Were it the whole body, its sender would never get further.
-      else if (progress === from)
-        throw new Refusal('bad-request', 'Send at least 5 MiB at a time, except at the end.');
-    }
     return progress;
   }
 

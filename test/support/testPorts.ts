@@ -93,6 +93,9 @@ export function testPorts() {
     notifications: {
       allowed: true,
       scheduled: [] as LocalNotification[],
+      async permitted() {
+        return this.allowed;
+      },
       async requestPermission() {
         return this.allowed;
       },

@@ -1,12 +1,11 @@
-import { usePreventRemove } from '@react-navigation/native';
 import equal from 'fast-deep-equal';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { EntryFields } from '../../core/diary/Diary';
 import type { Form } from '../../core/diary/form';
-import { Confirm } from '../../ui/Confirm';
 import { Screen } from '../../ui/Screen';
 import { useRoutes } from '../routes';
 import { useAttempt } from '../useAttempt';
+import { useUnsaved } from '../useUnsaved';
 import { EntryForm, type EntryFormProps } from './EntryForm';
 import { SaveButton } from './SaveButton';
 
@@ -23,15 +22,10 @@ export function FormScreen({ title, initial, onSave, children, ...formProps }: P
   const navigation = useRoutes();
   const attempt = useAttempt();
   const [form, setForm] = useState(initial);
-  const [stage, setStage] = useState<'editing' | 'asking' | 'done'>('editing');
-
-  usePreventRemove(stage !== 'done' && !equal(form, initial), () => setStage('asking'));
-  useEffect(() => {
-    if (stage === 'done') navigation.goBack();
-  }, [stage, navigation]);
+  const { question, close } = useUnsaved(!equal(form, initial));
 
   const save = (fields: EntryFields): void => {
-    if (attempt(() => onSave(fields))) setStage('done');
+    if (attempt(() => onSave(fields))) close();
   };
 
   return (
@@ -46,17 +40,7 @@ export function FormScreen({ title, initial, onSave, children, ...formProps }: P
         form={form}
         onChange={(changes) => setForm((before) => ({ ...before, ...changes }))}
       />
-      {stage === 'asking' && (
-        <Confirm
-          urgent
-          title="Leave without saving?"
-          message="What you have just entered will not be kept."
-          confirmLabel="Leave"
-          cancelLabel="Keep editing"
-          onConfirm={() => setStage('done')}
-          onCancel={() => setStage('editing')}
-        />
-      )}
+      {question}
     </Screen>
   );
 }

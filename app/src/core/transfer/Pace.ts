@@ -29,12 +29,12 @@ export class Pace {
     this.throwIfStopped();
   }
 
-  each<T>(items: readonly T[], work: (item: T, index: number) => void): Promise<void> {
+  each<T>(items: readonly T[], work: (item: T) => void): Promise<void> {
     let index = 0;
     return inSlices(items, this.clock, (item) => {
       this.throwIfStopped();
-      work(item, index++);
-      if (index % 256 === 0) this.report(index / items.length);
+      work(item);
+      if (++index % 256 === 0) this.report(index / items.length);
     });
   }
 

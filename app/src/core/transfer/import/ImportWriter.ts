@@ -1,5 +1,4 @@
 import type { NewEntry } from '../../diary/Diary';
-import { tagColors } from '../../diary/Tags';
 import type { SessionContext } from '../../SessionContext';
 import type { Pace } from '../Pace';
 import { Refusal } from '../Refusal';
@@ -63,22 +62,23 @@ export class ImportWriter {
 
   /** Tags that are new here keep the colours that they had. */
   private addTags(): void {
-    const { tags } = this.context.diary;
+    const { tags, replica } = this.context.diary;
     const { head, fresh } = this.proposal;
     if (!head) return;
     const used = new Set(fresh.flatMap(({ tagNames }) => tagNames));
-    const added = head.tags.filter(({ name }) => used.has(name) && !tags.named(name));
-    tags.idsFor(added.map(({ name }) => name));
-    for (const { name, color } of added) {
-      const [tag, known] = [tags.named(name), tagColors.find((ours) => ours === color)];
-      if (tag && known) tags.recolor(tag, known);
-    }
+    replica.add({
+      tags: head.tags
+        .filter(({ name }) => used.has(name) && !tags.named(name))
+        .map((tag) => ({ ...tag, id: replica.newId(), createdAt: replica.now() })),
+    });
   }
 
   private async addClip(row: Incoming, pace: Pace): Promise<void> {
     if (!row.video) return;
     const { diary, clipFiles } = this.context;
     const { member, ...footage } = row.video;
+    const { createdAt, utcOffsetMin, exerciseId = null, promptIndex = null } = row;
+    const mending = { ...footage, createdAt, utcOffsetMin, exerciseId, promptIndex };
     const twin = this.proposal.twins.get(row);
     const clip = { id: twin?.id ?? diary.replica.newId(), ...footage };
     try {
@@ -86,7 +86,7 @@ export class ImportWriter {
         await member.content(pace)(append);
         // The record goes in an instant before the file appears. A kill between them leaves a clip that
         // the next import mends, where the other order would leave a draft, and then a double.
-        if (twin) diary.replica.edit('entries', twin.id, footage);
+        if (twin) diary.replica.edit('entries', twin.id, mending);
         else diary.add({ ...this.entryOf(row), ...clip });
       });
     } catch (error) {

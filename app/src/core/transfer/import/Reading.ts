@@ -16,7 +16,7 @@ export type Incoming = Moment &
     moodAsked?: boolean;
     /** Its id in the diary that exported it. */
     formerId?: string;
-    video?: { member: ZipMember; container: Container; durationSec: number };
+    video?: { member: ZipMember; container?: Container; durationSec: number };
   };
 
 export interface Skipped {

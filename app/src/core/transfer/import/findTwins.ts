@@ -6,25 +6,32 @@ import type { Pace } from '../Pace';
 import type { Incoming } from './Reading';
 
 /** What is compared, spelled so that saving a file again, or changing zone, makes no difference. */
-interface Likeness {
+interface Likeness<Of extends Incoming | Entry = Incoming | Entry> {
+  of: Of;
   minute: string;
-  mood: number | null;
   title: string;
   note: string;
   tags: string;
 }
 
-type Live = Likeness & { entry: Entry };
+interface Test {
+  keyOf: (likeness: Likeness) => string;
+  fits?: (row: Likeness<Incoming>, live: Likeness<Entry>, diary: Diary) => boolean;
+}
 
-const keyOf = ({ minute, mood, title, note, tags }: Likeness): string =>
-  `${minute}\n${mood}\n${title}\n${note}\n${tags}`;
+const contentOf = ({ of, title, note, tags }: Likeness): string =>
+  `\n${of.mood}\n${title}\n${note}\n${tags}`;
 
-const minuteOf = (moment: Moment): string =>
-  moment.untimed ? moment.day : String(Math.floor(wallTime(moment) / 60_000));
+/** The surest comes first, so that no row takes an entry which is another's exact match. */
+const tests: Test[] = [
+  { keyOf: (likeness) => likeness.of.createdAt + contentOf(likeness) },
+  { keyOf: (likeness) => likeness.minute + contentOf(likeness) },
+  { keyOf: ({ minute }) => minute, fits: differsOnlyWhereChanged },
+];
 
 /**
  * The live entry that each incoming one already is. An entry answers for one row at most, so two
- * identical rows are two entries. Changing an entry here does not make its row new again.
+ * identical rows are two entries.
  */
 export async function findTwins(
   incoming: readonly Incoming[],
@@ -32,77 +39,75 @@ export async function findTwins(
   pace: Pace,
 ): Promise<Map<Incoming, Entry>> {
   const twins = new Map<Incoming, Entry>();
-  const taken = new Set<Entry>();
-  const take = (row: Incoming, shelf: Live[] = [], fits: (live: Live) => boolean): void => {
-    for (let at = shelf.length - 1; at >= 0; at--) {
-      const live = shelf[at];
-      if (!live || isAnotherTake(row, live.entry) || !fits(live)) continue;
-      twins.set(row, live.entry);
-      taken.add(live.entry);
-      return void shelf.splice(at, 1);
-    }
-  };
-
   const { byId } = diary.tags;
   const likenessOf = likenesses();
   const days = new Set(incoming.map(({ day }) => day));
-  const lives: Live[] = [];
-  const alike = new Map<string, Live[]>();
-  await pace.part(0, 0.4).each(diary.entries, (entry) => {
-    if (!days.has(entry.day)) return;
-    const tagNames = entry.tagIds.flatMap((id) => byId.get(id)?.name ?? []);
-    const live = Object.assign(likenessOf(entry, tagNames), { entry });
-    lives.push(live);
-    shelve(alike, keyOf(live), live);
+  const lives = new Set<Likeness<Entry>>();
+  await pace.part(0, 0.3).each(diary.entries, (entry) => {
+    const tagName = (id: string): string => byId.get(id)?.name ?? '';
+    if (days.has(entry.day)) lives.add(likenessOf(entry, entry.tagIds.map(tagName)));
   });
-  if (lives.length === 0) return twins;
+  if (lives.size === 0) return twins;
+  const rows = new Set<Likeness<Incoming>>();
+  await pace.part(0.3, 0.6).each(incoming, (row) => rows.add(likenessOf(row, row.tagNames)));
 
-  const unmatched: [Incoming, Likeness][] = [];
-  await pace.part(0.4, 0.8).each(incoming, (row) => {
-    const likeness = likenessOf(row, row.tagNames);
-    take(row, alike.get(keyOf(likeness)), () => true);
-    if (!twins.has(row)) unmatched.push([row, likeness]);
-  });
-
-  const atMinute = new Map<string, Live[]>();
-  await pace.part(0.8, 0.9).each(lives, (live) => {
-    // A whole day is too little in common with an entry that was written here and then changed.
-    const couldBeARow = live.entry.importId !== undefined || !live.entry.untimed;
-    if (couldBeARow && !taken.has(live.entry)) shelve(atMinute, live.minute, live);
-  });
-  await pace.part(0.9, 1).each(unmatched, ([row, likeness]) => {
-    take(row, atMinute.get(likeness.minute), ({ entry, mood, title, note, tags }) => {
-      const edited = Object.keys(entry.stamps ?? {});
-      return (
-        (mood === likeness.mood || edited.includes('mood') || row.moodAsked === true) &&
-        (title === likeness.title || edited.includes('title')) &&
-        (note === likeness.note || edited.includes('note')) &&
-        (tags === likeness.tags ||
-          edited.some((field) => field.startsWith('tag:')) ||
-          entry.tagIds.some((id) => diary.replica.tables.tags.get(id)?.stamps?.name))
-      );
+  const matching = pace.part(0.8, 0.8);
+  for (const { keyOf, fits = () => true } of tests) {
+    const alike = new Map<string, Likeness<Entry>[]>();
+    await matching.each([...lives], (live) => {
+      const key = keyOf(live);
+      if (!alike.get(key)?.push(live)) alike.set(key, [live]);
     });
-  });
+    await matching.each([...rows], (row) => {
+      const candidates = alike.get(keyOf(row)) ?? [];
+      const twin = candidates.findLast(
+        (live) => !isAnotherTake(row.of, live.of) && fits(row, live, diary),
+      );
+      if (!twin) return;
+      twins.set(row.of, twin.of);
+      candidates.splice(candidates.lastIndexOf(twin), 1);
+      lives.delete(twin);
+      rows.delete(row);
+    });
+  }
   return twins;
+}
+
+/** Changing an entry or a tag here, or giving another answer about a mood, makes no row new again. */
+function differsOnlyWhereChanged(
+  row: Likeness<Incoming>,
+  live: Likeness<Entry>,
+  diary: Diary,
+): boolean {
+  const { mood, stamps = {}, tagIds, untimed, importId } = live.of;
+  // A day is too little to have in common with an entry that was written here.
+  if (untimed && importId === undefined) return false;
+  return (
+    (mood === row.of.mood || 'mood' in stamps || row.of.moodAsked === true) &&
+    (live.title === row.title || 'title' in stamps) &&
+    (live.note === row.note || 'note' in stamps) &&
+    (live.tags === row.tags ||
+      Object.keys(stamps).some((field) => field.startsWith('tag:')) ||
+      tagIds.some((id) => diary.replica.tables.tags.get(id)?.stamps?.name))
+  );
 }
 
 /** Two clips from one minute can differ in nothing but their videos. */
 const isAnotherTake = (row: Incoming, entry: Entry): boolean =>
   row.video !== undefined && isClip(entry) && row.createdAt !== entry.createdAt;
 
-function shelve(shelves: Map<string, Live[]>, key: string, live: Live): void {
-  if (!shelves.get(key)?.push(live)) shelves.set(key, [live]);
-}
+const minuteOf = (moment: Moment): string =>
+  moment.untimed ? moment.day : String(Math.floor(wallTime(moment) / 60_000));
 
-function likenesses(): (entry: Incoming | Entry, tagNames: readonly string[]) => Likeness {
+function likenesses() {
   const foldedTags = new Map<string, string>();
   const foldTag = (name: string): string | undefined =>
     foldedTags.get(name) ?? foldedTags.set(name, fold(name)).get(name);
-  return (entry, tagNames) => ({
-    minute: minuteOf(entry),
-    mood: entry.mood,
-    title: entry.title && fold(entry.title),
-    note: entry.note && fold(entry.note),
+  return <Of extends Incoming | Entry>(of: Of, tagNames: readonly string[]): Likeness<Of> => ({
+    of,
+    minute: minuteOf(of),
+    title: of.title && fold(of.title),
+    note: of.note && fold(of.note),
     tags: [...new Set(tagNames.map(foldTag).filter(Boolean))].sort().join('\n'),
   });
 }

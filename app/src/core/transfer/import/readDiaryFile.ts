@@ -58,11 +58,11 @@ function readEntry(raw: unknown, index: number, memberAt: MemberAt): Incoming | 
   }
   const { id, tags, video: path, durationSec, ...fields } = data;
   const member = path === null ? undefined : memberAt(path);
-  const container = path?.endsWith('.mov') ? 'mov' : 'mp4';
+  const quickTime = path?.endsWith('.mov') && ({ container: 'mov' } as const);
   return {
     ...fields,
     formerId: id,
     tagNames: tags,
-    video: member && durationSec !== null ? { member, container, durationSec } : undefined,
+    video: member && durationSec !== null ? { member, durationSec, ...quickTime } : undefined,
   };
 }

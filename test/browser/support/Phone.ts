@@ -93,8 +93,17 @@ export class Phone {
     return this.page.getByRole('tab', { name }).click();
   }
 
+  /** From a fresh install to Diary, by way of Welcome. */
+  async createAccount() {
+    await this.launchUnlessRunning();
+    await this.field('Email').fill(EMAIL);
+    await this.field('Password').fill(PASSWORD);
+    await this.tap('Create account');
+    await expect(this.heading('Diary')).toBeVisible();
+  }
+
   /** From Record to Review. */
-  async record(seconds = 1.5) {
+  async record(seconds = 2) {
     await this.tap('Start recording');
     await expect(this.button('Stop recording')).toBeVisible();
     await this.page.waitForTimeout(seconds * 1000);
@@ -170,8 +179,12 @@ export class Phone {
     return this.page.evaluate(() => window.dev.simulator.opened);
   }
 
-  private async enter(way: 'signUp' | 'signIn', email: string, password: string) {
+  private async launchUnlessRunning() {
     if (this.page.url() === 'about:blank') await this.launch();
+  }
+
+  private async enter(way: 'signUp' | 'signIn', email: string, password: string) {
+    await this.launchUnlessRunning();
     await this.page.evaluate(
       ([way, email, password]) => window.dev.core.account[way](email, password),
       [way, email, password] as const,

@@ -14,7 +14,12 @@ export function UnlockPrompt({ reason, answer }: UnlockRequest): ReactNode {
       onCancel={() => answer('refused')}
     >
       <div>
-        <Ionicons name="finger-print" size={56} style={{ color: 'var(--accent)', textAlign: 'center' }} aria-hidden />
+        <Ionicons
+          name="finger-print"
+          size={56}
+          style={{ color: 'var(--accent)', textAlign: 'center' }}
+          aria-hidden
+        />
         <h2>{reason}</h2>
         <p>A phone would ask for a face or a fingerprint.</p>
         <button className="primary" onClick={() => answer('passed')}>

@@ -17,7 +17,7 @@ export async function addEntries(session: Session, samples: SampleEntry[]): Prom
     const moment = momentOn(fields.day ?? addDays(now, -daysAgo), hour * 60 + minute, ports.clock);
     const entry = { id: crypto.randomUUID(), ...moment, ...fields };
     if (entry.durationSec) {
-      // Its MP4 library is as large as the app's own code, so a launch does not wait for it.
+      // Its MP4 library is large, and a launch should not wait for it.
       const { sampleVideo } = await import('./sampleVideo');
       const rooms = hour < 6 || hour > 20 ? NIGHT_ROOMS : DAY_ROOMS;
       const video = await sampleVideo(rooms[entries.length % rooms.length]!, entry.durationSec);

@@ -49,7 +49,7 @@ const CLIPS: [...Row, more?: Partial<SampleEntry>][] = [
   [78, '18:45', 3, 44, 'My sister came round', 'family'],
   [84, '20:30', 2, 36, 'No appetite this week', 'work', { exerciseId: 'diet-01' }],
   [90, '23:40', 2, 68, 'Cannot switch off', 'work sleep'],
-  [97, '09:10', 3, 52, 'Where my energy goes', 'work', { exerciseId: 'wellbeing-02' }],
+  [97, '09:10', 3, 52, 'Running on empty', 'work', { exerciseId: 'wellbeing-02' }],
   [104, '14:20', 4, 29, 'Windy on the hill', 'walk friends'],
   [111, '19:25', 3, 47, 'Busy, but managing', 'work'],
   [118, '20:00', 3, 23, 'Trying this out', ''],

@@ -7,6 +7,7 @@ const CHANNEL = 'reminders';
 export function localNotifications(): Notifications {
   let latest = Promise.resolve();
   return {
+    permitted: async () => (await Expo.getPermissionsAsync()).granted,
     async requestPermission() {
       await createChannel();
       const ios = { allowAlert: true, allowSound: true };
@@ -28,6 +29,7 @@ const createChannel = () =>
 
 async function replaceAll(notifications: LocalNotification[]) {
   await Expo.cancelAllScheduledNotificationsAsync();
+  await createChannel();
   for (const { at, text } of notifications) {
     // iOS rounds down to the second, and rejects a time that has passed.
     if (at < Date.now() + 2000) continue;

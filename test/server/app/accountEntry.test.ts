@@ -98,12 +98,12 @@ describe('a new password', () => {
 
   it('can be set on a new phone with the latest recovery code', async () => {
     const { phone, email } = await phoneWithDiary(server.url);
-    const replaced = phone.signedIn.recoveryCode();
+    const replaced = phone.signedIn.recoveryCode()!;
     await phone.signedIn.replaceRecoveryCode(PASSWORD);
     const other = await newPhone(server.url);
     const reset = (code: string) => other.core.waysBack.resetPassword(email, NEW_PASSWORD, code);
     await expect(reset(replaced)).rejects.toThrow('wrong-credentials');
-    await reset(phone.signedIn.recoveryCode());
+    await reset(phone.signedIn.recoveryCode()!);
 
     expect(other.signedIn.recoveryCode()).toBe(phone.signedIn.recoveryCode());
     const third = await secondPhone(server.url, email, NEW_PASSWORD);
@@ -121,10 +121,10 @@ describe('a new password', () => {
     expect(phone.account.standing).toBe(state);
 
     const reset = () => phone.core.waysBack.resetPassword(email, NEW_PASSWORD, null);
-    for (const result of ['refused', 'unavailable'] as const) {
-      phone.unlock.result = result;
-      await expect(reset()).rejects.toThrow('unlock-refused');
-    }
+    phone.unlock.result = 'refused';
+    await expect(reset()).rejects.toThrow('unlock-refused');
+    phone.unlock.result = 'unavailable';
+    await expect(reset()).rejects.toThrow('no-passcode');
     phone.unlock.result = 'passed';
     await reset();
     expect(await phone.notes()).toEqual(['heron']);

@@ -63,9 +63,9 @@ export class WaysBack {
 
   private async unlockSlot(reason: string) {
     const holder = this.slotHolder;
-    if (!holder?.phoneSecret || (await this.ports.unlock.prompt(reason)) !== 'passed') {
-      throw new AccountError('unlock-refused');
-    }
+    const result = await this.ports.unlock.prompt(reason);
+    if (result === 'unavailable') throw new AccountError('no-passcode');
+    if (result === 'refused' || !holder?.phoneSecret) throw new AccountError('unlock-refused');
     return { holder, secret: holder.phoneSecret };
   }
 }

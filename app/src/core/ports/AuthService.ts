@@ -12,6 +12,7 @@ export type AccountErrorCode =
   /** The secret was right, but the root key that the server holds does not open with it. */
   | 'damaged-key'
   | 'unlock-refused'
+  | 'no-passcode'
   | 'no-diary-here';
 
 export class AccountError extends Error {

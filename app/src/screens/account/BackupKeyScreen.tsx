@@ -32,7 +32,7 @@ export function BackupKeyScreen(): ReactNode {
         server, you can open every video even if this app is gone.
       </Text>
       <Card style={{ paddingTop: 24, paddingBottom: 4 }}>
-        <Text variant="strong" centered selectable style={{ letterSpacing: 1 }}>
+        <Text variant="label" centered selectable>
           {identity}
         </Text>
         <CopyButton text={identity} />

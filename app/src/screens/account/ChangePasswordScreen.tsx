@@ -15,7 +15,7 @@ export function ChangePasswordScreen(): ReactNode {
   const [forgotten, setForgotten] = useState(false);
   const [current, setCurrent] = useState('');
   const [password, setPassword] = useState('');
-  const { busy, complaint, run, typing } = useRequest();
+  const { busy, complaint, run, changing } = useRequest();
   const leave = () => navigation.goBack();
 
   const submit = () =>
@@ -45,12 +45,12 @@ export function ChangePasswordScreen(): ReactNode {
         label="Current password"
         value={current}
         error={complaint.password}
-        onChangeText={typing(setCurrent)}
+        onChangeText={changing(setCurrent)}
       />
       <NewPasswordField
         value={password}
         error={complaint.newPassword}
-        onChangeText={typing(setPassword)}
+        onChangeText={changing(setPassword)}
         onSubmitEditing={submit}
       />
       <TextButton

@@ -34,7 +34,7 @@ export const DeleteAccountScreen = observer(function DeleteAccountScreen() {
   const [onServer] = useState(account.standing === 'connected');
   const [password, setPassword] = useState('');
   const [asking, setAsking] = useState(false);
-  const { busy, complaint, run, typing } = useRequest();
+  const { busy, complaint, run, changing } = useRequest();
   const words = onServer ? everywhere : onThisPhone;
   const offline = onServer && !device.online;
 
@@ -81,7 +81,7 @@ export const DeleteAccountScreen = observer(function DeleteAccountScreen() {
           value={password}
           hint="Enter your password to show that it is you."
           error={complaint.password}
-          onChangeText={typing(setPassword)}
+          onChangeText={changing(setPassword)}
         />
       )}
       {asking && (

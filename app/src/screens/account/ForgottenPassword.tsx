@@ -24,13 +24,13 @@ export const ForgottenPassword = observer(function ForgottenPassword({
   onBack,
   onDone,
 }: Props) {
-  const { account, notices, waysBack } = useCore();
+  const { account, lock, notices, waysBack } = useCore();
   const { slotHolder } = waysBack;
-  const [withCode, setWithCode] = useState(slotHolder === null);
+  const [withCode, setWithCode] = useState(slotHolder === null || lock.needsPassword);
   const [email, setEmail] = useState(typedEmail);
   const [code, setCode] = useState('');
   const [password, setPassword] = useState('');
-  const { busy, failure, complaint, run, typing } = useRequest({
+  const { busy, failure, complaint, run, changing } = useRequest({
     'wrong-credentials': withCode
       ? { code: 'That code does not belong to this email, or a newer one has replaced it.' }
       : { form: 'The server no longer knows this phone.' },
@@ -38,6 +38,7 @@ export const ForgottenPassword = observer(function ForgottenPassword({
   const knownEmail = (!withCode || account.standing === 'connected') && account.signedIn?.email;
   const serverWillNot = failure === 'wrong-credentials' || failure === 'unreachable';
 
+  const choose = changing(setWithCode);
   const submit = () =>
     run(async () => {
       await waysBack.resetPassword(knownEmail || email, password, withCode ? code : null);
@@ -76,35 +77,37 @@ export const ForgottenPassword = observer(function ForgottenPassword({
             title="Unlock this phone"
             detail="With your face, fingerprint or passcode"
             checked={!withCode}
-            onPress={() => setWithCode(false)}
+            onPress={() => choose(false)}
           />
           <ChoiceRow
             role="radio"
             icon="key-outline"
             title="Use my recovery code"
             checked={withCode}
-            onPress={() => setWithCode(true)}
+            onPress={() => choose(true)}
           />
         </List>
       )}
       {!knownEmail && (
-        <EmailField value={email} error={complaint.email} onChangeText={typing(setEmail)} />
+        <EmailField value={email} error={complaint.email} onChangeText={changing(setEmail)} />
       )}
       {withCode && (
         <TextField
           label="Recovery code"
           hint="Eight groups of four. Capitals and dashes do not matter."
+          multiline
+          style={{ minHeight: 72 }}
           autoCapitalize="characters"
           autoCorrect={false}
           value={code}
           error={complaint.code}
-          onChangeText={typing(setCode)}
+          onChangeText={changing(setCode)}
         />
       )}
       <NewPasswordField
         value={password}
         error={complaint.newPassword}
-        onChangeText={typing(setPassword)}
+        onChangeText={changing(setPassword)}
         onSubmitEditing={submit}
       />
       {!slotHolder && (

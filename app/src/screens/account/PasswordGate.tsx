@@ -19,7 +19,7 @@ export function PasswordGate({ title, reason, onPass }: Props): ReactNode {
   const { account } = useCore();
   const navigation = useRoutes();
   const [password, setPassword] = useState('');
-  const { busy, complaint, run, typing } = useRequest();
+  const { busy, complaint, run, changing } = useRequest();
   // Another phone may have changed the password or the code.
   useEffect(() => void account.refreshStatus(), [account]);
 
@@ -44,7 +44,7 @@ export function PasswordGate({ title, reason, onPass }: Props): ReactNode {
       <PasswordField
         value={password}
         error={complaint.password}
-        onChangeText={typing(setPassword)}
+        onChangeText={changing(setPassword)}
         onSubmitEditing={submit}
       />
     </Screen>

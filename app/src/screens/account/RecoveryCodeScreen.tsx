@@ -93,13 +93,13 @@ export const RecoveryCodeScreen = observer(function RecoveryCodeScreen() {
 function CodeCard({ code }: { code: string }): ReactNode {
   return (
     <Card style={{ paddingTop: 24, paddingBottom: 4 }}>
-      <Row wrap gap={12} style={{ justifyContent: 'center' }}>
+      <Row wrap gap={0} style={{ justifyContent: 'center', rowGap: 12 }}>
         {code.split('-').map((group, index) => (
           <Text
             key={index}
             variant="strong"
             centered
-            style={{ minWidth: '21%', fontSize: 20, lineHeight: 28, letterSpacing: 1.5 }}
+            style={{ minWidth: '25%', paddingHorizontal: 2, fontSize: 18, letterSpacing: 1 }}
           >
             {group}
           </Text>

@@ -16,10 +16,10 @@ export const SignOutConfirm = observer(function SignOutConfirm({
   onClose: () => void;
 }) {
   const { account } = useCore();
-  const { backup, diary } = useSession();
+  const { backup, diary, drafts } = useSession();
   const navigation = useRoutes();
   const { busy, complaint, run } = useRequest();
-  const { waitingCount } = backup;
+  const waitingCount = backup.waitingCount + drafts.all.length;
   const connected = account.standing === 'connected';
   // Sends the last edits while the user reads.
   useEffect(() => backup.syncQuietly(), [backup]);

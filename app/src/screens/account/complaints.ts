@@ -7,7 +7,7 @@ export type Complaint = Partial<Record<Place, string>>;
 export type Complaints = Partial<Record<AccountErrorCode, Complaint>>;
 
 export const unexpected: Complaint = {
-  form: 'That did not work. Check that your phone has space, then try again.',
+  form: 'That did not work. Check your connection and free space, then try again.',
 };
 
 const serverTrouble = { form: 'The server is having trouble. Try again in a little while.' };
@@ -29,6 +29,7 @@ export const usualComplaints: Complaints = {
   },
   'bad-address': { form: 'Enter the https address of your server, like diary.example.org.' },
   'unlock-refused': { form: 'Your phone was not unlocked, so nothing has changed.' },
+  'no-passcode': { form: 'This phone no longer has a passcode. Use your recovery code instead.' },
   'rate-limited': { form: 'That was a lot of tries. Wait 15 minutes, then try again.' },
   'damaged-key': {
     form: "The server's copy of your key is damaged. Set a new password from a signed-in phone, or with your recovery code.",

@@ -3,6 +3,8 @@ import { MIN_PASSWORD_LENGTH } from '../../core/account/passwordRules';
 import { IconButton } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
 
+export const PASSWORD_ADVICE = `At least ${MIN_PASSWORD_LENGTH} characters. Three unrelated words work well.`;
+
 type Props = Omit<ComponentProps<typeof TextField>, 'label'> & { label?: string };
 
 export function EmailField(props: Props): ReactNode {
@@ -47,7 +49,7 @@ export function NewPasswordField(props: Props): ReactNode {
     <PasswordField
       label="New password"
       autoComplete="new-password"
-      hint={`At least ${MIN_PASSWORD_LENGTH} characters. Three unrelated words work well.`}
+      hint={PASSWORD_ADVICE}
       {...props}
     />
   );

@@ -10,8 +10,8 @@ interface Request {
   /** Does nothing while another is under way. */
   run: (task: () => Promise<unknown>) => void;
   dismiss: () => void;
-  /** For `onChangeText`: typing also clears the complaint. */
-  typing: (set: (text: string) => void) => (text: string) => void;
+  /** Wraps a field's setter, so that a change also clears the complaint. */
+  changing: <T>(set: (value: T) => void) => (value: T) => void;
 }
 
 /** The state of a form that asks something of the account. `ownWords` replace the usual ones. */
@@ -35,9 +35,9 @@ export function useRequest(ownWords?: Complaints): Request {
         .finally(() => setBusy((underWay.current = false)));
     },
     dismiss: () => setFailed(null),
-    typing: (set) => (text) => {
+    changing: (set) => (value) => {
       setFailed(null);
-      set(text);
+      set(value);
     },
   };
 }

@@ -10,12 +10,14 @@ import { ForgottenPassword } from '../account/ForgottenPassword';
 import { useCore } from '../context';
 import { HelpLink } from '../HelpLink';
 import { Sunrise } from '../welcome/Sunrise';
+import { useKeyboardShown } from '../welcome/useKeyboardShown';
 import { usePasswordUnlock } from './usePasswordUnlock';
 
 export const LockScreen = observer(function LockScreen() {
   const { lock } = useCore();
   const [forgotten, setForgotten] = useState(false);
   const { field, button } = usePasswordUnlock('Unlock');
+  const keyboardShown = useKeyboardShown();
 
   // Only once: the prompt itself takes the app out of sight, so asking on every return would never end.
   const inSight = !useOutOfSight();
@@ -40,7 +42,9 @@ export const LockScreen = observer(function LockScreen() {
       }
     >
       <Column gap={24} style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
-        <Sunrise style={{ width: 200, height: 200, borderRadius: radius.round }} />
+        {!keyboardShown && (
+          <Sunrise style={{ width: 200, height: 200, borderRadius: radius.round }} />
+        )}
         <Text variant="heading" centered>
           Here when you are ready
         </Text>

@@ -8,7 +8,7 @@ import { useCore } from '../context';
 export function usePasswordUnlock(label: string): { field: ReactNode; button: ReactNode } {
   const { lock } = useCore();
   const [password, setPassword] = useState('');
-  const { busy, complaint, run, typing } = useRequest();
+  const { busy, complaint, run, changing } = useRequest();
   const submit = () => run(() => lock.enterPassword(password));
   return {
     field: (
@@ -16,7 +16,7 @@ export function usePasswordUnlock(label: string): { field: ReactNode; button: Re
         value={password}
         hint="This phone no longer has a passcode, so use your account password."
         error={complaint.password ?? complaint.form}
-        onChangeText={typing(setPassword)}
+        onChangeText={changing(setPassword)}
         onSubmitEditing={submit}
       />
     ),

@@ -19,7 +19,7 @@ interface Props {
 export function CodeSheet({ mailed, email, password, onClose }: Props): ReactNode {
   const { account } = useCore();
   const [code, setCode] = useState('');
-  const { busy, failure, complaint, run, typing } = useRequest({ 'mailed-code-required': {} });
+  const { busy, failure, complaint, run, changing } = useRequest({ 'mailed-code-required': {} });
   const ready = code.trim() !== '';
   const submit = () => ready && run(() => account.signUp(email, password, code));
 
@@ -54,7 +54,7 @@ export function CodeSheet({ mailed, email, password, onClose }: Props): ReactNod
         hint={
           failure === 'mailed-code-required' ? 'Sent. It may be in your junk folder.' : undefined
         }
-        onChangeText={typing(setCode)}
+        onChangeText={changing(setCode)}
         onSubmitEditing={submit}
       />
       <Problem>{complaint.form ?? complaint.email}</Problem>

@@ -7,8 +7,7 @@ import { Column, Row } from '../../ui/layout';
 import { Problem } from '../../ui/Problem';
 import { Screen } from '../../ui/Screen';
 import type { Complaints } from '../account/complaints';
-import { EmailField, PasswordField } from '../account/fields';
-import { serverName } from '../account/serverName';
+import { EmailField, PASSWORD_ADVICE, PasswordField } from '../account/fields';
 import { useRequest } from '../account/useRequest';
 import { useCore } from '../context';
 import { HelpLink } from '../HelpLink';
@@ -17,8 +16,7 @@ import { CodeSheet } from './CodeSheet';
 import { DiaryChoice } from './DiaryChoice';
 import { Greeting } from './Greeting';
 import { PrivacyStatement } from './PrivacyStatement';
-import { ServerSheet } from './ServerSheet';
-import { Sunrise } from './Sunrise';
+import { ServerChoice } from './ServerChoice';
 import { UnreadableDiary } from './UnreadableDiary';
 
 const complaints: Complaints = {
@@ -35,10 +33,9 @@ export const WelcomeScreen = observer(function WelcomeScreen() {
   const navigation = useRoutes();
   const [email, setEmail] = useState(account.standing === 'refused' ? account.signedIn!.email : '');
   const [password, setPassword] = useState('');
-  const [choosingServer, setChoosingServer] = useState(false);
   const [diaries, setDiaries] = useState<FoundDiary[] | null>(null);
   const passwordField = useRef<TextInput>(null);
-  const { busy, failure, complaint, run, typing, dismiss } = useRequest(complaints);
+  const { busy, failure, complaint, run, changing, dismiss } = useRequest(complaints);
 
   const ways = {
     signUp: () => account.signUp(email, password),
@@ -62,7 +59,7 @@ export const WelcomeScreen = observer(function WelcomeScreen() {
       kind={way === likely ? 'primary' : 'secondary'}
       busy={busy && way === tried}
       onPress={() => attempt(way)}
-      style={{ flexGrow: 1, minWidth: 128 }}
+      style={{ flexGrow: 1, minWidth: '46%' }}
     />
   );
 
@@ -81,14 +78,13 @@ export const WelcomeScreen = observer(function WelcomeScreen() {
         </>
       }
     >
-      <Sunrise style={{ flexGrow: 1, minHeight: 128 }} />
       <Greeting />
       <EmailField
         value={email}
         error={complaint.email}
         enterKeyHint="next"
         submitBehavior="submit"
-        onChangeText={typing(setEmail)}
+        onChangeText={changing(setEmail)}
         onSubmitEditing={() => passwordField.current?.focus()}
       />
       <Column gap={0}>
@@ -96,8 +92,9 @@ export const WelcomeScreen = observer(function WelcomeScreen() {
           ref={passwordField}
           value={password}
           error={complaint.password ?? complaint.newPassword}
+          hint={likely === 'signUp' ? PASSWORD_ADVICE : undefined}
           enterKeyHint="go"
-          onChangeText={typing(setPassword)}
+          onChangeText={changing(setPassword)}
           onSubmitEditing={() => attempt(tried)}
         />
         <Row wrap spread style={{ rowGap: 0 }}>
@@ -106,14 +103,7 @@ export const WelcomeScreen = observer(function WelcomeScreen() {
             label="Forgot password?"
             onPress={() => navigation.navigate('Recover', { email })}
           />
-          <TextButton
-            small
-            tone="muted"
-            icon="server-outline"
-            label={account.address ? serverName(account.address) : 'Choose a server'}
-            spoken={account.address ? `Change server, ${serverName(account.address)}` : undefined}
-            onPress={() => setChoosingServer(true)}
-          />
+          <ServerChoice needed={failure === 'bad-address'} onClose={dismiss} />
         </Row>
         {account.holdsDiaries && (
           <TextButton
@@ -128,14 +118,6 @@ export const WelcomeScreen = observer(function WelcomeScreen() {
         <PrivacyStatement />
       </Column>
 
-      {(choosingServer || failure === 'bad-address') && (
-        <ServerSheet
-          onClose={() => {
-            setChoosingServer(false);
-            dismiss();
-          }}
-        />
-      )}
       {(failure === 'mailed-code-required' || failure === 'invitation-required') && (
         <CodeSheet
           mailed={failure === 'mailed-code-required'}

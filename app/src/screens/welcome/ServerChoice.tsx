@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { Button, TextButton } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
@@ -7,11 +8,41 @@ import { serverName } from '../account/serverName';
 import { useRequest } from '../account/useRequest';
 import { useCore } from '../context';
 
-export function ServerSheet({ onClose }: { onClose: () => void }): ReactNode {
+interface Props {
+  /** Opens the sheet unasked, for a build that names no server. */
+  needed: boolean;
+  onClose: () => void;
+}
+
+export const ServerChoice = observer(function ServerChoice({ needed, onClose }: Props) {
+  const { account, ports } = useCore();
+  const [open, setOpen] = useState(false);
+  const chosen = account.address !== ports.backend.defaultAddress && account.address;
+  return (
+    <>
+      <TextButton
+        small
+        tone="muted"
+        label={chosen ? `Server: ${serverName(chosen)}` : 'Change server'}
+        onPress={() => setOpen(true)}
+      />
+      {(open || needed) && (
+        <ServerSheet
+          onClose={() => {
+            setOpen(false);
+            onClose();
+          }}
+        />
+      )}
+    </>
+  );
+});
+
+function ServerSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { account, ports } = useCore();
   const { defaultAddress } = ports.backend;
   const [typed, setTyped] = useState(account.address ?? '');
-  const { busy, complaint, run, typing } = useRequest();
+  const { busy, complaint, run, changing } = useRequest();
   const choose = (address: string) => run(() => account.setAddress(address).then(onClose));
 
   return (
@@ -42,7 +73,7 @@ export function ServerSheet({ onClose }: { onClose: () => void }): ReactNode {
         limit={200}
         value={typed}
         error={complaint.form}
-        onChangeText={typing(setTyped)}
+        onChangeText={changing(setTyped)}
         onSubmitEditing={() => choose(typed)}
       />
     </Sheet>

@@ -15,6 +15,7 @@ import type { Owner } from './Owner';
 import type { KeyValueStore } from './ports/Stores';
 import { Drafts } from './recording/Drafts';
 import type { SessionContext, Surroundings } from './SessionContext';
+import { sweepScratch } from './transfer/sweepScratch';
 
 /** One account's open diary. Signing in makes one, and signing out disposes of it. */
 export class Session implements SessionContext {
@@ -38,6 +39,7 @@ export class Session implements SessionContext {
 
   static async open(owner: Owner, surroundings: Surroundings): Promise<Session> {
     const { stores, files } = surroundings.ports;
+    sweepScratch(files);
     const key = storeKey(owner.root);
     const id = fingerprint(key);
     const [store, fileNames] = await Promise.all([
@@ -93,6 +95,7 @@ export class Session implements SessionContext {
 
   dispose(): void {
     this.life.abort();
+    sweepScratch(this.ports.files);
   }
 
   /** Removes all that this phone holds of the diary. */

@@ -5,8 +5,8 @@ import type { Tally } from './tally';
 export class Group<Subject> implements Tally {
   count = 0;
   sum = 0;
-  /** How many different days they fall on. */
-  days = 0;
+  /** Only the latest of them on each day. */
+  readonly onePerDay: Tally = { count: 0, sum: 0 };
   /** How many pairs of them fall on the same day. */
   sameDayPairs = 0;
   private last: Entry | null = null;
@@ -18,7 +18,8 @@ export class Group<Subject> implements Tally {
   add(entry: Entry): void {
     if (entry === this.last) return;
     if (entry.day !== this.last?.day) {
-      this.days++;
+      this.onePerDay.count++;
+      this.onePerDay.sum += entry.mood;
       this.onLastDay = 0;
     }
     this.count++;

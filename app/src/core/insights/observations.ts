@@ -3,11 +3,11 @@ import type { Group } from './Group';
 import { totalOf, type Tally } from './tally';
 
 const MOST_SHOWN = 3;
-/** On each side of a comparison. */
+/** Days in the group, and entries outside it. */
 const FEWEST = 5;
 /** A long diary can prove a difference too small to feel. */
 const SMALLEST_DIFFERENCE = 0.3;
-/** The most that chance alone may show any observation, however many groups are compared. */
+/** How often chance alone may give an observation, however many groups are compared. */
 const FALSE_ALARMS = 0.04;
 
 /** A group that the user rated differently from their other entries. */
@@ -26,18 +26,20 @@ export function observationsOf<Subject>(
   groups: readonly Group<Subject>[],
 ): Observation<Subject>[] {
   const total = totalOf(diary.days);
-  const { variance, sameDayLikeness } = spreadOf(diary, total.sum / total.count);
+  const { variance, sameDayLikeness } = spreadOf(diary, exactMean(total));
   const compared = groups.filter(
-    ({ days, count }) => days >= FEWEST && total.count - count >= FEWEST,
+    ({ onePerDay, count }) => onePerDay.count >= FEWEST && total.count - count >= FEWEST,
   );
 
   return compared
     .flatMap((group) => {
       const rest = { count: total.count - group.count, sum: total.sum - group.sum };
-      const difference = group.sum / group.count - rest.sum / rest.count;
-      if (Math.abs(difference) < SMALLEST_DIFFERENCE) return [];
+      const difference = exactMean(group) - exactMean(rest);
+      const standsOut = (tally: Tally): boolean =>
+        Math.sign(difference) * (exactMean(tally) - exactMean(rest)) >= SMALLEST_DIFFERENCE;
+      // Ten entries on one hard night must not speak for every Thursday.
+      if (!standsOut(group) || !standsOut(group.onePerDay)) return [];
 
-      // Ten entries on one hard night say less than ten on different days.
       const repetition = 1 + (sameDayLikeness * 2 * group.sameDayPairs) / group.count;
       const error = Math.sqrt(variance * repetition * (1 / group.count + 1 / rest.count));
       const z = Math.abs(difference) / error;
@@ -51,6 +53,8 @@ export function observationsOf<Subject>(
       direction: difference > 0 ? 'higher' : 'lower',
     }));
 }
+
+const exactMean = ({ count, sum }: Tally): number => sum / count;
 
 /** Mills' upper bound on a normal value lying further than `z` from zero, on either side. */
 const chanceOf = (z: number): number => (Math.sqrt(2 / Math.PI) * Math.exp((-z * z) / 2)) / z;

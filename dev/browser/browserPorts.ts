@@ -58,6 +58,7 @@ export async function browserPorts(
     },
     network: signalOf(() => simulator.connection),
     notifications: {
+      permitted: async () => simulator.settings.notificationsAllowed,
       requestPermission: async () => simulator.settings.notificationsAllowed,
       schedule: async (reminders) => simulator.schedule(reminders),
     },

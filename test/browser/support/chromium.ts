@@ -5,9 +5,9 @@ import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const { CHROMIUM, PATH = '' } = process.env;
-  const onPath = NAMES.flatMap((name) => PATH.split(delimiter).map((dir) => join(dir, name)));
-  const found = CHROMIUM || onPath.find((path) => existsSync(path));
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const onPath = NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
+  const found = process.env.CHROMIUM || onPath.find((path) => existsSync(path));
   if (!found) throw new Error('Put chromium on PATH, or set CHROMIUM to the path of its program.');
   return found;
 }

@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import { lastDays, today, type DayRange } from '../diary/days';
-import type { Clip, RecordOf } from '../diary/records';
+import { defaultPreferences, type Clip, type Preferences, type RecordOf } from '../diary/records';
 import type { Replica } from '../diary/Replica';
 import { compareText, oneLine } from '../diary/text';
 import type { SessionContext } from '../SessionContext';
@@ -13,13 +13,7 @@ export const POINT_LIMIT = 200;
 
 export type PastAppointment = RecordOf<'appointments'>;
 
-interface SummaryChoices {
-  /** Null is since the last appointment. */
-  range: DayRange | null;
-  showsTags: boolean;
-}
-
-const usualChoices: SummaryChoices = { range: null, showsTags: false };
+type SummaryChoices = Preferences['summary'];
 
 const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
 const trimmedAt = ({ stamps }: RecordOf<'extracts'>): number => stamps?.bounds ?? 0;
@@ -28,17 +22,14 @@ const trimmedAt = ({ stamps }: RecordOf<'extracts'>): number => stamps?.bounds ?
 export class Appointment {
   /** It has just been shown, so the user is to be asked whether it is over. */
   presented = false;
-  choices = usualChoices;
   private readonly replica: Replica;
 
   constructor(private readonly context: SessionContext) {
     this.replica = context.diary.replica;
     makeObservable(this, {
       presented: observableRef,
-      choices: observableRef,
       extracts: computed,
       summary: computed,
-      choose: action,
       setPresented: action,
       finish: action,
     });
@@ -71,6 +62,10 @@ export class Appointment {
     return this.replica.tables.appointments.all.sort(
       (a, b) => compareText(b.day, a.day) || compareText(b.createdAt, a.createdAt),
     );
+  }
+
+  get choices(): SummaryChoices {
+    return this.context.diary.preferences.summary;
   }
 
   /** The days that the summary covers. */
@@ -117,9 +112,10 @@ export class Appointment {
   }
 
   addPoint(typed: string): void {
-    if (oneLine(typed) === '') return;
+    const text = oneLine(typed);
+    if (text === '' || this.points.some((point) => point.text === text)) return;
     const [id, position] = [this.replica.newId(), nextPosition(this.replica, 'points')];
-    this.replica.add({ points: [{ id, text: oneLine(typed), position }] });
+    this.replica.add({ points: [{ id, text, position }] });
   }
 
   /** A point with nothing left in it is removed. */
@@ -134,7 +130,7 @@ export class Appointment {
   }
 
   choose(changes: Partial<SummaryChoices>): void {
-    this.choices = { ...this.choices, ...changes };
+    this.context.diary.setPreferences({ summary: { ...this.choices, ...changes } });
   }
 
   setPresented(presented: boolean): void {
@@ -149,7 +145,7 @@ export class Appointment {
       appointments: [{ id: replica.newId(), day, agreed: agreed.trim(), createdAt: replica.now() }],
     });
     replica.delete(idsOf([...replica.tables.extracts.all, ...this.points]));
-    this.choose(usualChoices);
+    this.choose(defaultPreferences.summary);
     this.presented = false;
   }
 

@@ -61,7 +61,7 @@ export class Drafts {
   /** Moves the take's video in, looking for it if the camera gave none. False when there is none. */
   async collect(id: string, given: Footage | null): Promise<boolean> {
     const footage = given ?? (await this.cameraCache.footageOf(id));
-    if (!footage) return false;
+    if (!footage || this.isSettled(id) || this.context.signal.aborted) return false;
     this.stored.update(id, { container: footage.container });
     await this.context.clipFiles
       .adoptVideo(id, footage)
@@ -87,7 +87,7 @@ export class Drafts {
 
   /** Does nothing without a mood. When it rejects, the draft is as it was. */
   async save(id: string): Promise<void> {
-    const { diary } = this.context;
+    const { diary, notices } = this.context;
     await this.moveStranded(id);
     if (this.get(id)?.durationSec === null) await this.measure(id);
 
@@ -98,13 +98,14 @@ export class Drafts {
     const durationSec = clipLength(draft.durationSec);
     diary.add({ id, ...moment, ...subject, ...fields, container, durationSec });
     if (subject.asMessage) diary.setPreferences({ messageClipId: id });
+    notices.info(subject.asMessage ? 'Saved. Your message is waiting in Help now.' : 'Clip saved');
   }
 
   /** The words go first. A video that outlasts them is offered again, without them. */
   async discard(id: string): Promise<void> {
+    await this.moveStranded(id);
     const draft = this.get(id);
     if (!draft) return;
-    await this.moveStranded(id);
     this.stored.remove([id]);
     await this.context.clipFiles.removeThumbnail(draft);
     await this.context.clipFiles.removeVideo(draft);

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { POINT_LIMIT } from '../../core/appointment/Appointment';
 import { IconButton, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -9,6 +8,7 @@ import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useSession } from '../context';
+import { useRoutes } from '../routes';
 import { useAttempt } from '../useAttempt';
 import { MoveButtons } from './MoveButtons';
 import { Point } from './Point';
@@ -16,6 +16,7 @@ import { TextSheet } from './TextSheet';
 
 export const PointList = observer(function PointList() {
   const { appointment } = useSession();
+  const navigation = useRoutes();
   const attempt = useAttempt();
   const [typed, setTyped] = useState('');
   const [editingId, setEditingId] = useState<string | null>(null);
@@ -26,9 +27,8 @@ export const PointList = observer(function PointList() {
     if (attempt(() => appointment.addPoint(typed))) setTyped('');
   };
   // Text left in the box becomes a point.
-  const onLeave = useEffectEvent(add);
-  const focused = useIsFocused();
-  useEffect(() => (focused ? () => onLeave() : undefined), [focused]);
+  useEffect(() => navigation.addListener('blur', add));
+  useEffect(() => navigation.addListener('beforeRemove', add));
 
   return (
     <Card title="Things I want to say">

@@ -12,6 +12,7 @@ import { useFormats, useSession } from '../context';
 import { DateChoices } from '../diary/DateChoices';
 import { StartButton } from '../presentation/StartButton';
 import type { ScreenProps } from '../routes';
+import { useAttempt } from '../useAttempt';
 import { FinishSheet } from './FinishSheet';
 import { SummaryCards } from './SummaryCards';
 
@@ -21,10 +22,13 @@ export const SummaryScreen = observer(function SummaryScreen({
 }: ScreenProps<'Summary'>) {
   const { appointment } = useSession();
   const formats = useFormats();
+  const attempt = useAttempt();
   const [picking, setPicking] = useState(false);
   const { playlist, choices, range, past } = appointment;
   const sinceLast = past.length > 0 && choices.range === null;
   const clips = `${counted(playlist.length, 'clip')} (${formatDuration(runningTime(playlist))})`;
+  const choose = (changes: Partial<typeof choices>): boolean =>
+    attempt(() => appointment.choose(changes));
 
   return (
     <Screen
@@ -47,7 +51,7 @@ export const SummaryScreen = observer(function SummaryScreen({
           icon="pricetags-outline"
           title="Show my tags"
           value={choices.showsTags}
-          onChange={(showsTags) => appointment.choose({ showsTags })}
+          onChange={(showsTags) => choose({ showsTags })}
         />
       </List>
       {picking && (
@@ -61,12 +65,12 @@ export const SummaryScreen = observer(function SummaryScreen({
               role="radio"
               title="Since my last appointment"
               checked={sinceLast}
-              onPress={() => appointment.choose({ range: null })}
+              onPress={() => choose({ range: null })}
             />
           )}
           <DateChoices
             value={range.from === null ? null : range}
-            onChange={(chosen) => appointment.choose({ range: chosen ?? { from: null, to: null } })}
+            onChange={(chosen) => choose({ range: chosen ?? { from: null, to: null } })}
           />
         </Sheet>
       )}

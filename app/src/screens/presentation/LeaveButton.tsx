@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
+import { Confirm } from '../../ui/Confirm';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Tap } from '../../ui/Tap';
@@ -12,40 +13,65 @@ interface Props {
   onLeave: () => void;
 }
 
-/** A tap does nothing. A keyboard holds Enter or Space, and a screen reader has an action of its own. */
+/** A tap does nothing. A keyboard or a screen reader, which may have no way to hold, is asked instead. */
 export function LeaveButton({ hold, onLeave }: Props): ReactNode {
   const theme = useTheme();
+  const touched = useRef(false);
+  const [asking, setAsking] = useState(false);
+
   return (
-    <Tap
-      {...hold.handlers}
-      label="Hold to leave"
-      accessibilityActions={[{ name: 'leave', label: 'Leave presentation' }]}
-      onAccessibilityAction={onLeave}
-      style={{
-        paddingHorizontal: 16,
-        borderRadius: radius.round,
-        borderWidth: 1,
-        borderColor: theme.line,
-        overflow: 'hidden',
-        backgroundColor: overlay.fill,
-      }}
-    >
-      <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          {
-            backgroundColor: `${theme.accent}66`,
-            transformOrigin: 'left',
-            transform: [{ scaleX: hold.progress }],
-          },
-        ]}
-      />
-      <Row gap={6}>
-        <Icon name="lock-closed-outline" size={16} />
-        <Text variant="label" selectable={false} maxFontSizeMultiplier={1.3}>
-          Hold to leave
-        </Text>
-      </Row>
-    </Tap>
+    <>
+      {' '}
+      <Tap
+        label="Hold to leave"
+        onPressIn={({ nativeEvent }) => {
+          touched.current = !('key' in nativeEvent);
+          hold.setHeld(touched.current);
+        }}
+        onPressOut={() => hold.setHeld(false)}
+        onPress={() => {
+          setAsking(!touched.current);
+          touched.current = false;
+        }}
+        onAccessibilityTap={() => setAsking(true)}
+        style={{
+          paddingHorizontal: 16,
+          borderRadius: radius.round,
+          borderWidth: 1,
+          borderColor: theme.line,
+          overflow: 'hidden',
+          backgroundColor: overlay.fill,
+        }}
+      >
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            {
+              backgroundColor: `${theme.accent}66`,
+              transformOrigin: 'left',
+              transform: [{ scaleX: hold.progress }],
+            },
+          ]}
+        />
+        <Row gap={6}>
+          <Icon name="lock-closed-outline" size={16} />
+          <Text variant="label" selectable={false} maxFontSizeMultiplier={1.3}>
+            Hold to leave
+          </Text>
+        </Row>
+      </Tap>
+      {asking && (
+        <Confirm
+          title="Leave the presentation?"
+          message="The diary will be on screen again."
+          confirmLabel="Leave"
+          onConfirm={() => {
+            setAsking(false);
+            onLeave();
+          }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
   );
 }

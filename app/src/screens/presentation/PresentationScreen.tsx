@@ -79,7 +79,7 @@ export const PresentationScreen = observer(function PresentationScreen() {
           key={slide.clip.id}
           extract={slide}
           startsPlaying={reached !== null}
-          hold={hold}
+          onHeld={hold.setHeld}
           onPrevious={index > 0 ? () => setReached(index - 1) : undefined}
           onNext={slides.length > 1 ? () => setReached(index + 1) : undefined}
         />

@@ -1,25 +1,33 @@
-import { useState } from 'react';
-import { Animated, Easing, type PressableProps } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Animated, Easing } from 'react-native';
 
 const HOLD_MS = 1500;
 
 export interface LongPress {
   /** From 0 to 1 while it is held. */
   progress: Animated.Value;
-  /** For each thing that can be held. */
-  handlers: Pick<PressableProps, 'delayLongPress' | 'onLongPress' | 'onPressIn' | 'onPressOut'>;
+  setHeld: (held: boolean) => void;
 }
 
-export function useLongPress(onHeld: () => void): LongPress {
+/** Timed here, as a Pressable's own long press gives up when an unsteady finger moves ten points. */
+export function useLongPress(onLongPress: () => void): LongPress {
   const [progress] = useState(() => new Animated.Value(0));
-  const fill = { toValue: 1, duration: HOLD_MS, easing: Easing.linear, useNativeDriver: false };
-  return {
-    progress,
-    handlers: {
-      delayLongPress: HOLD_MS,
-      onLongPress: onHeld,
-      onPressIn: () => Animated.timing(progress, fill).start(),
-      onPressOut: () => progress.setValue(0),
-    },
-  };
+  const [held, setHeld] = useState(false);
+  const complete = useEffectEvent(() => {
+    setHeld(false);
+    onLongPress();
+  });
+
+  useEffect(() => {
+    if (!held) return;
+    const fill = { toValue: 1, duration: HOLD_MS, easing: Easing.linear, useNativeDriver: false };
+    Animated.timing(progress, fill).start();
+    const timer = setTimeout(complete, HOLD_MS);
+    return () => {
+      clearTimeout(timer);
+      progress.setValue(0);
+    };
+  }, [held, progress]);
+
+  return { progress, setHeld };
 }

@@ -39,11 +39,11 @@ export const ReviewScreen = observer(function ReviewScreen({
   const uri = draft && drafts.videoUri(draft);
   if (!draft || !uri) return <Screen>{null}</Screen>;
 
-  const report = (work: Promise<void>, notice: string): void =>
-    void work.then(
-      () => notices.info(notice),
-      () => setFailed(true),
-    );
+  const fail = (): void => setFailed(true);
+  const discard = (): void => {
+    setStage('editing');
+    drafts.discard(draftId).then(() => notices.info('Recording discarded'), fail);
+  };
 
   return (
     <Screen
@@ -55,7 +55,7 @@ export const ReviewScreen = observer(function ReviewScreen({
             {failed &&
               'This phone could not store that. Your recording is still here: free some space, then try again.'}
           </Problem>
-          <SaveButton form={draft.form} onSave={() => report(drafts.save(draftId), 'Clip saved')} />
+          <SaveButton form={draft.form} onSave={() => void drafts.save(draftId).catch(fail)} />
         </>
       }
     >
@@ -73,10 +73,7 @@ export const ReviewScreen = observer(function ReviewScreen({
           title="Discard this recording?"
           message="It has not been saved, so it will be gone for good. If you are not sure, it can wait in your diary."
           confirmLabel="Discard recording"
-          onConfirm={() => {
-            setStage('editing');
-            report(drafts.discard(draftId), 'Recording discarded');
-          }}
+          onConfirm={discard}
           onCancel={() => setStage('editing')}
         >
           <Button kind="secondary" label="Decide later" onPress={() => setStage('postponed')} />

@@ -53,7 +53,10 @@ export const Viewfinder = observer(function Viewfinder({ take, onStart, children
           ref={attach}
           facing={facing}
           onReady={() => setReady(true)}
-          onError={() => take.readiness.cameraFailed()}
+          onError={() => {
+            take.stop();
+            take.readiness.cameraFailed();
+          }}
         />
       )}
       {!selfView && <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.soft }]} />}

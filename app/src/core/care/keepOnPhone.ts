@@ -19,7 +19,7 @@ export function keepOnPhone(wanted: () => Clip | undefined, context: SessionCont
 
   const download = (failures: number): void => {
     const clip = missing();
-    if (!clip || signal.aborted) return;
+    if (!clip) return;
     backup.downloads.keep(clip).then(
       () => backup.downloads.fetchThumbnail(clip, signal),
       () => {
@@ -31,6 +31,9 @@ export function keepOnPhone(wanted: () => Clip | undefined, context: SessionCont
     );
   };
 
-  reaction(missing, () => download(0), { signal, fireImmediately: true });
-  signal.addEventListener('abort', () => cancelRetry());
+  const stopWatching = reaction(missing, () => download(0), { fireImmediately: true });
+  signal.addEventListener('abort', () => {
+    stopWatching();
+    cancelRetry();
+  });
 }

@@ -88,7 +88,7 @@ export const ExerciseScreen = observer(function ExerciseScreen({
             value={keepsAnswer}
             onChange={setKeepsAnswer}
           />
-          <MessageRow />
+          <MessageRow onPress={() => navigation.navigate('Message')} />
         </List>
       )}
       {category === 'crisis' && <PlanCards onEdit={() => navigation.navigate('CrisisPlan')} />}

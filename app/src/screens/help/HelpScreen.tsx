@@ -38,7 +38,7 @@ export function HelpScreen({ onClose }: { onClose: () => void }): ReactNode {
       >
         <OwnHelp help={help} onLeave={onClose} />
       </ErrorBoundary>
-      <Text variant="caption" tone="muted" centered>
+      <Text variant="caption" tone="muted" centered style={{ marginTop: 'auto' }}>
         Nobody monitors this diary.
       </Text>
     </Screen>

@@ -14,13 +14,13 @@ const choices = [...countries, { code: ELSEWHERE, name: 'Somewhere else' }];
 
 export const Helplines = observer(function Helplines({ help }: { help: Help }) {
   const [choosing, setChoosing] = useState(false);
-  const { country, region } = help;
+  const { country } = help;
 
   return (
     <Column gap={0} style={{ marginBottom: -12 }}>
-      <Numbers key={region} country={country} />
+      {country ? <Numbers key={country.code} {...country} /> : <Directory />}
       <Row>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={{ paddingVertical: 12 }}>
           {whoseNumbers(help)}
         </Text>
         <TextButton
@@ -57,36 +57,42 @@ function whoseNumbers({ country, region }: Help): string {
   return `The app has no numbers for your country${region === ELSEWHERE ? '' : ` (${region})`}`;
 }
 
-function Numbers({ country }: { country: Country | undefined }): ReactNode {
-  const { call, text, visit, problem } = useReachOut();
-  const line = `${country?.support.name ?? 'the support line'}, ${country?.support.number}`;
+function Numbers({ emergency, support }: Country): ReactNode {
+  const { call, text, problem } = useReachOut();
+  const { name = 'the support line', number, takesTexts } = support;
+  // A number that breaks across lines is easily misread.
+  const line = `${name}, ${number.replaceAll(' ', '\u00A0')}`;
   return (
     <Column>
-      {country ? (
-        <>
-          <Button
-            kind="urgent"
-            icon="call"
-            label={`Call ${country.emergency}`}
-            onPress={() => call(country.emergency)}
-          />
-          <Button icon="call" label={`Call ${line}`} onPress={() => call(country.support.number)} />
-          {country.support.takesTexts && (
-            <Button
-              kind="secondary"
-              icon="chatbubble"
-              label={`Text ${line}`}
-              onPress={() => text(country.support.number)}
-            />
-          )}
-        </>
-      ) : (
+      <Button
+        kind="urgent"
+        icon="call"
+        label={`Call ${emergency}`}
+        onPress={() => call(emergency)}
+      />
+      <Button icon="call" label={`Call ${line}`} onPress={() => call(number)} />
+      {takesTexts && (
         <Button
-          icon="globe-outline"
-          label={`Open ${HELPLINE_DIRECTORY}`}
-          onPress={() => visit(HELPLINE_DIRECTORY)}
+          kind="secondary"
+          icon="chatbubble"
+          label={`Text ${line}`}
+          onPress={() => text(number)}
         />
       )}
+      <Problem>{problem}</Problem>
+    </Column>
+  );
+}
+
+function Directory(): ReactNode {
+  const { visit, problem } = useReachOut();
+  return (
+    <Column>
+      <Button
+        icon="globe-outline"
+        label={`Open ${HELPLINE_DIRECTORY}`}
+        onPress={() => visit(HELPLINE_DIRECTORY)}
+      />
       <Problem>{problem}</Problem>
     </Column>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Clip } from '../../core/diary/records';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { Thumbnail } from '../entry/Thumbnail';
@@ -32,8 +32,13 @@ export function MessageCard({ clip }: { clip: Clip }): ReactNode {
           <Text variant="caption" tone="muted">
             Recorded on a better day
           </Text>
+          <Row gap={6} style={{ marginTop: 4 }}>
+            <Icon name="play-circle" size={28} tone="accent" />
+            <Text variant="label" tone="accent">
+              Play
+            </Text>
+          </Row>
         </Column>
-        <Icon name="play-circle" size={44} tone="accent" />
       </Card>
     </Tap>
   );

@@ -1,12 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { ListRow } from '../../ui/List';
 import { useFormats, useSession } from '../context';
-import { useRoutes } from '../routes';
 
-export const MessageRow = observer(function MessageRow() {
+export const MessageRow = observer(function MessageRow({ onPress }: { onPress: () => void }) {
   const { message } = useSession().crisisPlan;
   const formats = useFormats();
-  const navigation = useRoutes();
   return (
     <ListRow
       icon="play-circle-outline"
@@ -16,7 +14,7 @@ export const MessageRow = observer(function MessageRow() {
           ? `Recorded ${formats.day(message.day, 'shortWithYear')}`
           : 'Record one, or choose a clip'
       }
-      onPress={() => navigation.navigate('Message')}
+      onPress={onPress}
     />
   );
 });

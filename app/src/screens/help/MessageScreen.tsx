@@ -68,12 +68,7 @@ export const MessageScreen = observer(function MessageScreen({
             />
             <UploadRows clip={message} />
           </List>
-          <TextButton
-            tone="muted"
-            label="Take it off Help now"
-            spoken="Take it off Help now. It stays in your diary"
-            onPress={() => choose(null)}
-          />
+          <TextButton tone="muted" label="Keep it in my diary only" onPress={() => choose(null)} />
         </>
       ) : (
         <EmptyState

@@ -7,6 +7,7 @@ import { LeavingSection } from '../account/LeavingSection';
 import { useFormats, useSession } from '../context';
 import { HelpLink } from '../HelpLink';
 import { LockRow } from '../lock/LockRow';
+import { ReminderRow } from '../reminder/ReminderRow';
 import { useRoutes } from '../routes';
 import { TransferRows } from '../transfer/TransferRows';
 import { useAttempt } from '../useAttempt';
@@ -18,20 +19,14 @@ export const SettingsScreen = observer(function SettingsScreen() {
   const formats = useFormats();
   const navigation = useRoutes();
   const attempt = useAttempt();
-  const { device, diary } = session;
-  const { reminder } = diary.preferences;
+  const { device } = session;
 
   return (
     <Screen title="Settings" action={<HelpLink />}>
       <AccountSection />
       <List title="Your diary">
         <LockRow />
-        <ListRow
-          icon="notifications-outline"
-          title="Reminder"
-          detail={reminder.on ? `At ${formats.time(reminder.minuteOfDay)}` : 'Off'}
-          onPress={() => navigation.navigate('Reminder')}
-        />
+        <ReminderRow />
         <ListRow
           icon="heart-outline"
           title="My plan and people"

@@ -1,0 +1,12 @@
+import { addDays } from '../../core/diary/days';
+import type { Formats } from '../../ui/formats';
+
+const A_MONDAY = '2024-01-01';
+
+export const weekdays = [0, 1, 2, 3, 4, 5, 6];
+
+export const weekdayName = (
+  weekday: number,
+  formats: Formats,
+  style: 'weekday' | 'shortWeekday',
+): string => formats.day(addDays(A_MONDAY, weekday), style);

@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
-import manifest from './package.json' with { type: 'json' };
+
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 await build({
   entryPoints: ['src/main.ts', 'src/admin.ts'],
@@ -10,5 +12,5 @@ await build({
   target: 'node20',
   format: 'esm',
   // The protocol is TypeScript source, so it is compiled in. Libraries load from node_modules.
-  external: Object.keys(manifest.dependencies).filter((name) => name !== '@diary/protocol'),
+  external: Object.keys(dependencies).filter((name) => name !== '@diary/protocol'),
 });

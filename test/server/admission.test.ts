@@ -1,44 +1,26 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
 import { accountRoutes, type SignUpRequest } from '@diary/protocol';
-import { SMTPServer } from 'smtp-server';
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { SettingsInput } from '../../server/src';
 import { admissionCode, validCodes } from '../../server/src/accounts/admissionCode';
 import { call, newAccount } from '../support/serverClient';
+import { startMailbox } from '../support/startMailbox';
 import { serverForSuite, type Suite } from './harness';
 
 const signUpAt = ({ server }: Suite, account: SignUpRequest, code?: string) =>
   call(server.url, 'POST', accountRoutes.signUp, { json: { ...account, code } });
 
 describe('by mailed code', () => {
-  const inboxes = new Map<string, string[]>();
+  let mailbox: Awaited<ReturnType<typeof startMailbox>>;
   const settings: Partial<SettingsInput> = { admission: 'mail', mailFrom: 'codes@example.org' };
 
   beforeAll(async () => {
-    const smtp = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
-      disableReverseLookup: true,
-      onRcptTo: ({ address }, _, done) =>
-        done(address.startsWith('bounce') ? new Error(`No mailbox ${address}`) : undefined),
-      async onData(stream, { envelope }, done) {
-        const mail = await text(stream);
-        for (const { address } of envelope.rcptTo)
-          inboxes.set(address, [...(inboxes.get(address) ?? []), mail]);
-        done();
-      },
-    });
-    const listener = smtp.listen(0, '127.0.0.1');
-    await once(listener, 'listening');
-    settings.smtpUrl = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
-    return () => void smtp.close();
+    mailbox = await startMailbox();
+    settings.smtpUrl = mailbox.url;
+    return mailbox.stop;
   });
   const suite = serverForSuite(settings);
 
   const signUp = (account: SignUpRequest, code?: string) => signUpAt(suite, account, code);
-  const lastCode = ({ email }: SignUpRequest) =>
-    /Your code is (\d{8})/.exec(inboxes.get(email)!.at(-1)!)?.[1];
 
   it('makes the account only with the code that was mailed to that address', async () => {
     const account = newAccount();
@@ -48,27 +30,27 @@ describe('by mailed code', () => {
     );
 
     expect((await signUp(account, 'nonsense')).code).toBe('wrong-code');
-    expect((await signUp(newAccount(), lastCode(account))).code).toBe('wrong-code');
-    expect((await signUp(account, ` ${lastCode(account)} `)).status).toBe(200);
+    expect((await signUp(newAccount(), mailbox.lastCode(account.email))).code).toBe('wrong-code');
+    expect((await signUp(account, ` ${mailbox.lastCode(account.email)} `)).status).toBe(200);
   });
 
   it('tells only the inbox that an address is registered', async () => {
     const known = newAccount();
     await signUp(known);
-    await signUp(known, lastCode(known));
+    await signUp(known, mailbox.lastCode(known.email));
 
     for (const code of [undefined, '00000000'])
       expect((await signUp(known, code)).json).toEqual((await signUp(newAccount(), code)).json);
-    expect(inboxes.get(known.email)!.at(-1)).toContain('already has an account');
-    expect(lastCode(known)).toBeUndefined();
+    expect(mailbox.inboxes.get(known.email)!.at(-1)).toContain('already has an account');
+    expect(mailbox.lastCode(known.email)).toBeUndefined();
   });
 
   it("neither floods an inbox nor spoils its code at a stranger's asking", async () => {
     const account = newAccount();
     await signUp(account);
-    const code = lastCode(account);
+    const code = mailbox.lastCode(account.email);
     for (let i = 0; i < 6; i++) expect((await signUp(account)).code).toBe('mailed-code-required');
-    expect(inboxes.get(account.email)).toHaveLength(3);
+    expect(mailbox.inboxes.get(account.email)).toHaveLength(3);
     expect((await signUp(account, code)).status).toBe(200);
   });
 
@@ -76,7 +58,7 @@ describe('by mailed code', () => {
     const account = newAccount();
     await signUp(account);
     for (let i = 0; i < 10; i++) expect((await signUp(account, `${i}`)).code).toBe('wrong-code');
-    expect((await signUp(account, lastCode(account))).code).toBe('rate-limited');
+    expect((await signUp(account, mailbox.lastCode(account.email))).code).toBe('rate-limited');
   });
 
   it('says so when the mail cannot be sent, and logs no address', async () => {

@@ -81,7 +81,7 @@ function webRequest(request: FastifyRequest, id: string) {
   const { method } = request;
   const headers = Object.entries(request.headers)
     .filter(([name]) => /^(tus-|upload-|content-)/.test(name))
-    .map(([name, value]) => [name, String(value)]);
+    .map(([name, value]): [string, string] => [name, String(value)]);
   const body = ['POST', 'PATCH'].includes(method) ? ReadableStream.from(bodyOf(request)) : null;
   const init = { method, headers, body, duplex: 'half' };
   return new Request(`http://localhost${all}/${id}`, init as RequestInit);

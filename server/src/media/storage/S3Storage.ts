@@ -38,6 +38,8 @@ export class S3Storage implements Storage {
   }
 
   async append(key: string, size: number, from: Progress, body: Readable): Promise<Progress> {
+    // It was begun on a disk, before the server moved here.
+    if (from.receipts.length === 0) throw new BytesMissing();
     let progress = from;
     for await (const part of inParts(body))
       // S3 takes a short part only at the end of a file, so any other remainder is dropped.

@@ -3,12 +3,11 @@ import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import type { Simulator } from '../browser/Simulator';
 import { HomeScreen } from './HomeScreen';
 import { LinkBanner } from './LinkBanner';
-import './page.css';
 import { Panel } from './Panel';
 import './simulator.css';
 import { UnlockPrompt } from './UnlockPrompt';
 
-/** As in page.css. */
+/** As in phoneScreen.css. */
 const roomForPanel = matchMedia('(min-width: 800px)');
 
 function onRoomChange(listener: () => void) {

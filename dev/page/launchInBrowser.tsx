@@ -1,4 +1,4 @@
-import './phoneViewport';
+import './phoneScreen';
 import type { ComponentType } from 'react';
 import { httpBackend } from '../../app/src/backend/httpBackend';
 import { Core } from '../../app/src/core/Core';

@@ -68,15 +68,17 @@ const clips = CLIPS.map(([daysAgo, time, mood, durationSec, title, tags, more]) 
   tagNames: tags.split(' '),
 }));
 
-/** Each clip's mood lingers in check-ins on the days after it, which leaves a gap before the next. */
-const checkIns = clips.flatMap(({ daysAgo: clipDay, mood }, index) => {
-  const between = clipDay - (clips[index - 1]?.daysAgo ?? 0) - 1;
-  return Array.from({ length: Math.floor(between * 0.7) }, (_, after) => {
-    const daysAgo = clipDay - after - 1;
-    const faded = (after % 2 ? mood + (Math.sign(3 - mood) || -1) : mood) as Mood;
-    const time = `${8 + ((daysAgo * 5) % 14)}:${(daysAgo * 17) % 60}`;
-    return { daysAgo, time, mood: faded, ...CHECK_INS[faded][(index + after) % 3] };
-  });
+/** Check-ins drift from each clip's mood to the next one's, with a wobble and some days missed. */
+const checkIns = clips.slice(1).flatMap((earlier, index) => {
+  const later = clips[index]!;
+  const days = earlier.daysAgo - later.daysAgo;
+  return Array.from({ length: days - 1 }, (_, after) => {
+    const daysAgo = earlier.daysAgo - after - 1;
+    const drift = earlier.mood + ((later.mood - earlier.mood) * (after + 1)) / days;
+    const mood = Math.round(drift + 0.45 * Math.sin(daysAgo * 2.4)) as Mood;
+    const time = `${8 + ((daysAgo * 5) % 13)}:${(daysAgo * 17) % 60}`;
+    return { daysAgo, time, mood, ...CHECK_INS[mood][daysAgo % 3] };
+  }).filter(({ daysAgo }) => daysAgo % 10 !== 0);
 });
 
 export const sampleDiary: SampleEntry[] = [...clips, ...checkIns];

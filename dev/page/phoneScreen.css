@@ -47,6 +47,11 @@ body > div:has([aria-modal]):not(#root) {
   background: var(--background);
 }
 
+/* A phone's scroll bars take no room. */
+body :not(.panel) {
+  scrollbar-width: none;
+}
+
 .app {
   display: flex;
   flex-direction: column;

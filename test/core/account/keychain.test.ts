@@ -30,6 +30,17 @@ describe('a keychain that throws', () => {
     expect((await relaunch()).session).toBeNull();
   });
 
+  it('at sign-in still opens the diary, and says that it will ask again', async () => {
+    const { ports, core } = await localPhone();
+    await core.account.signOut();
+    const { set } = ports.keychain;
+    ports.keychain.set = (key, value) =>
+      key === 'sign-in' ? Promise.reject(failure) : set(key, value);
+    await core.account.signIn(EMAIL, PASSWORD);
+    expect(core.session).not.toBeNull();
+    expect(core.notices.latest?.text).toMatch(/sign in again next time/);
+  });
+
   it('at sign-out leaves the user signed in, and says so', async () => {
     const { ports, core } = await localPhone();
     vi.spyOn(ports.keychain, 'set').mockRejectedValue(failure);

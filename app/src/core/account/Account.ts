@@ -159,7 +159,8 @@ export class Account {
     password: string,
     admit: (auth: AuthService, applicant: Applicant) => Promise<Admission>,
   ) {
-    const { backend, crypto, deviceInfo, unlock } = this.surroundings.ports;
+    const { notices, ports } = this.surroundings;
+    const { backend, crypto, deviceInfo, unlock } = ports;
     const { address } = this;
     if (!address) throw new AccountError('bad-address');
     const applicant = { email, password, deviceName: deviceInfo.model };
@@ -177,17 +178,18 @@ export class Account {
       root: bytesToHex(root),
       phoneSlot: hasPasscode ? { key: bytesToHex(crypto.randomBytes(32)), onServer: false } : null,
     };
-    await this.resume(record, isNew);
+    const kept = await this.resume(record, isNew);
+    if (!kept) notices.problem('This phone will ask you to sign in again next time.');
     void this.refreshStatus();
   }
 
+  /** Gives whether the keychain took it. Keeping it at each launch also repairs a lost spare key. */
   private async resume(record: SignInRecord, isNew = false) {
     const signIn = new SignIn(record, isNew, this.surroundings.ports, this.vault.keep);
-    if (!(await this.vault.keep(signIn)) && this.vault.signIn.value !== record) {
-      this.surroundings.notices.problem('This phone will ask you to sign in again next time.');
-    }
+    const kept = this.vault.keep(signIn);
     runInAction(() => (this.signedIn = signIn));
     if (record.standing !== 'signed-out') await this.diary.open(signIn);
+    return kept;
   }
 
   private catchUp() {

@@ -49,7 +49,11 @@ export class WaysBack {
     this.account.diary.close();
     this.lock.release();
     await this.account.diary.open({
-      ...{ address, email, userId, root, wrappedRoot },
+      address,
+      email,
+      userId,
+      root,
+      wrappedRoot,
       isNew: false,
       connected: false,
       media: (memory) => server.media(nobody, memory),

@@ -42,8 +42,9 @@ export const RecoveryCodeScreen = observer(function RecoveryCodeScreen() {
   const code = signedIn?.recoveryCode();
   const replace = (password: string) =>
     run(async () => {
-      await signedIn?.replaceRecoveryCode(password);
+      // First, because the old code stops working even if the reply is lost.
       mark('later');
+      await signedIn?.replaceRecoveryCode(password);
       setReplacing(false);
     });
 
@@ -99,7 +100,7 @@ function CodeCard({ code }: { code: string }): ReactNode {
             key={index}
             variant="strong"
             centered
-            style={{ minWidth: '25%', paddingHorizontal: 2, fontSize: 18, letterSpacing: 1 }}
+            style={{ minWidth: '25%', paddingHorizontal: 4, fontSize: 18, letterSpacing: 1 }}
           >
             {group}
           </Text>

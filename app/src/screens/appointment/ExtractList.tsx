@@ -12,12 +12,11 @@ import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Problem } from '../../ui/Problem';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { useFormats, useSession } from '../context';
 import { Thumbnail } from '../entry/Thumbnail';
 import { useRoutes } from '../routes';
-import { MoveButtons } from './MoveButtons';
+import { MovableRow } from './MovableRow';
 import { partWords } from './partWords';
 
 export const ExtractList = observer(function ExtractList() {
@@ -64,34 +63,30 @@ const ExtractRow = observer(function ExtractRow({
   const part = clip.private ? 'Left out while it is private' : partWords(extract);
 
   return (
-    <Row wrap gap={0}>
-      <Tap
-        label={`${title}, ${date}, ${part}`}
-        onPress={() => navigation.navigate('Extract', { clipId: clip.id })}
-        style={{ flexGrow: 1, flexBasis: 200 }}
-      >
-        <Row gap={12}>
-          <Thumbnail clip={clip} width={56} />
-          <Column grow gap={0}>
-            <Text variant="strong" numberOfLines={2}>
-              {title}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {date}
-            </Text>
-            <Text variant="caption" tone="accent">
-              {part}
-            </Text>
-          </Column>
-        </Row>
-      </Tap>
-      <MoveButtons
-        name={title}
-        index={index}
-        count={appointment.extracts.length}
-        onMove={(by) => appointment.moveClip(clip, by)}
-      />
-    </Row>
+    <MovableRow
+      label={`${title}, ${date}, ${part}`}
+      onPress={() => navigation.navigate('Extract', { clipId: clip.id })}
+
+      name={title}
+      index={index}
+      count={appointment.extracts.length}
+      onMove={(by) => appointment.moveClip(clip, by)}
+    >
+      <Row gap={12}>
+        <Thumbnail clip={clip} width={56} />
+        <Column grow gap={0}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {date}
+          </Text>
+          <Text variant="caption" tone="accent">
+            {part}
+          </Text>
+        </Column>
+      </Row>
+    </MovableRow>
   );
 });
 

@@ -3,14 +3,13 @@ import { useEffect, useState } from 'react';
 import { POINT_LIMIT } from '../../core/appointment/Appointment';
 import { IconButton, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Column, Row } from '../../ui/layout';
-import { Tap } from '../../ui/Tap';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useSession } from '../context';
 import { useRoutes } from '../routes';
 import { useAttempt } from '../useAttempt';
-import { MoveButtons } from './MoveButtons';
+import { MovableRow } from './MovableRow';
 import { Point } from './Point';
 import { TextSheet } from './TextSheet';
 
@@ -39,21 +38,18 @@ export const PointList = observer(function PointList() {
       ) : (
         <Column gap={0}>
           {points.map(({ id, text }, index) => (
-            <Row key={id} wrap gap={0}>
-              <Tap
-                label={`Edit ${text}`}
-                onPress={() => setEditingId(id)}
-                style={{ flexGrow: 1, flexBasis: 200, paddingVertical: 4 }}
-              >
-                <Point index={index} text={text} />
-              </Tap>
-              <MoveButtons
-                name={text}
-                index={index}
-                count={points.length}
-                onMove={(by) => appointment.movePoint(id, by)}
-              />
-            </Row>
+            <MovableRow
+              key={id}
+              label={`Edit ${text}`}
+              onPress={() => setEditingId(id)}
+
+              name={text}
+              index={index}
+              count={points.length}
+              onMove={(by) => appointment.movePoint(id, by)}
+            >
+              <Point index={index} text={text} />
+            </MovableRow>
           ))}
         </Column>
       )}

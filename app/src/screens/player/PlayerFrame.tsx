@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../ui/Button';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { AlwaysDark, overlay, radius } from '../../ui/theme';
 import { Fit } from './Picture';
 import type { Playhead } from './Playhead';
@@ -57,7 +57,9 @@ export const PlayerFrame = observer(function PlayerFrame({
               icon={playhead.playing ? 'pause' : 'play'}
               onPress={() => playhead.toggle()}
             />
-            <SeekBar playhead={playhead} />
+            <Column grow>
+              <SeekBar playhead={playhead} />
+            </Column>
             <IconButton
               label={whole ? 'Make the picture smaller' : 'Show the whole picture'}
               icon={whole ? 'contract-outline' : 'expand-outline'}

@@ -29,7 +29,7 @@ export const SeekBar = observer(function SeekBar({
   );
 
   return (
-    <Row style={{ flexGrow: 1 }}>
+    <Row>
       {time(sec < lengthSec ? sec : Math.round(sec))}
       <TimeSlider
         label="Position"

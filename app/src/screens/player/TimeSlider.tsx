@@ -66,9 +66,9 @@ export function TimeSlider({ label, sec, lengthSec, stepSec, large, onChange }: 
         return true;
       }}
       onResponderMove={follow}
-      style={{ flexGrow: 1, minWidth: TOUCH, height: TOUCH, justifyContent: 'center' }}
+      style={{ flex: 1, minWidth: TOUCH, height: TOUCH, justifyContent: 'center' }}
     >
-      <Row gap={0} pointerEvents="none">
+      <Row gap={0} style={{ pointerEvents: 'none' }}>
         <View style={[track, { flex: fraction, backgroundColor: theme.accent }]} />
         <View style={[track, { width: knob, height: knob, backgroundColor: theme.accent }]} />
         <View style={[track, { flex: 1 - fraction, backgroundColor: `${theme.muted}80` }]} />

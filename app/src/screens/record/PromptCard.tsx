@@ -37,7 +37,11 @@ export function PromptCard({ title, prompts, onRemove }: Props): ReactNode {
         />
       </Row>
       {open && (
-        <ScrollView tabIndex={0} contentContainerStyle={{ paddingHorizontal: 16 }}>
+        <ScrollView
+          tabIndex={0}
+          style={{ flexGrow: 0 }}
+          contentContainerStyle={{ paddingHorizontal: 16 }}
+        >
           <Text variant="heading" aria-live="polite" style={!several && { marginBottom: 16 }}>
             {prompts[index]}
           </Text>

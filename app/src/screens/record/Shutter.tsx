@@ -11,14 +11,15 @@ interface Props {
 }
 
 export const Shutter = observer(function Shutter({ take, onStart }: Props) {
-  const idle = take.stage === 'idle';
-  const recording = take.stage === 'recording';
-  const size = idle ? 60 : 30;
+  const ending = take.stage === 'stopping' || take.stage === 'keeping';
+  const started = take.stage === 'recording' || ending;
+  const size = started ? 30 : 60;
   return (
     <Tap
-      label={idle ? 'Start recording' : 'Stop recording'}
-      disabled={idle ? !onStart : !recording}
-      onPress={() => (idle ? onStart?.() : take.stop())}
+      label={started ? 'Stop recording' : 'Start recording'}
+      aria-busy={ending}
+      disabled={!started && !onStart}
+      onPress={() => (started ? take.stop() : onStart?.())}
       style={{
         width: 80,
         height: 80,
@@ -29,14 +30,14 @@ export const Shutter = observer(function Shutter({ take, onStart }: Props) {
         backgroundColor: overlay.scrim,
       }}
     >
-      {take.stage === 'stopping' || take.stage === 'keeping' ? (
+      {ending ? (
         <ActivityIndicator aria-hidden color={overlay.text} />
       ) : (
         <View
           style={{
             width: size,
             height: size,
-            borderRadius: idle ? radius.round : 8,
+            borderRadius: started ? 8 : radius.round,
             backgroundColor: overlay.record,
           }}
         />

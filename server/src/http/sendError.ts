@@ -1,4 +1,5 @@
-import { errorStatus } from '@diary/protocol';
+import { finished } from 'node:stream';
+import { errorStatus, UPLOAD_PART_BYTES } from '@diary/protocol';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 import { ATTEMPT_WINDOW_MINUTES } from '../accounts/Attempts';
@@ -11,9 +12,14 @@ export function sendError(error: Failure, request: FastifyRequest, reply: Fastif
   if (code === 'internal' || code === 'unavailable') request.log.error({ err: error }, code);
   if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
   if (code === 'rate-limited') reply.header('retry-after', ATTEMPT_WINDOW_MINUTES * 60);
-  // Most clients read no answer until they have sent their whole body.
-  request.raw.unpipe().resume();
-  reply.code(errorStatus[code]).type('application/json').send({ code, message });
+  const send = () =>
+    void reply.code(errorStatus[code]).type('application/json').send({ code, message });
+
+  // Clients read no answer until they have sent their body, and a proxy that gets one early hangs
+  // up on them. So a body is always read, and one no longer than a part is read first.
+  const body = request.raw.unpipe().resume();
+  if (Number(request.headers['content-length']) <= UPLOAD_PART_BYTES) finished(body, send);
+  else send();
 }
 
 function refusalFor(error: Failure) {

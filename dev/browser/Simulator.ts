@@ -3,8 +3,6 @@ import type { LocalNotification } from '../../app/src/core/ports/Notifications';
 import type { Connection, Presence } from '../../app/src/core/ports/Signals';
 import type { UnlockResult } from '../../app/src/core/ports/Unlock';
 
-const SETTINGS = 'simulator';
-
 export const SYSTEM_SETTINGS = 'app-settings:';
 
 /** What outlasts a reload, as a phone's own settings outlast the app. */
@@ -15,12 +13,8 @@ export interface PhoneSettings {
   notificationsAllowed: boolean;
 }
 
-const defaultSettings: PhoneSettings = {
-  network: 'wifi',
-  freeBytes: 20e9,
-  passcode: true,
-  notificationsAllowed: true,
-};
+/** Each is a phone of its own, which knows nothing of the other's accounts. */
+type Profile = 'with-server' | 'local';
 
 export interface UnlockRequest {
   reason: string;
@@ -29,10 +23,7 @@ export interface UnlockRequest {
 
 /** The parts of a phone that a browser lacks. The panel sets them, and the ports read them. */
 export class Simulator {
-  settings = {
-    ...defaultSettings,
-    ...(JSON.parse(localStorage.getItem(SETTINGS) ?? '{}') as Partial<PhoneSettings>),
-  };
+  settings: PhoneSettings;
   away = false;
   /** How far the phone's clocks are ahead of the computer's, from time away that was skipped. */
   skippedMs = 0;
@@ -42,7 +33,15 @@ export class Simulator {
   opened: string[] = [];
   private browser = browserState();
 
-  constructor() {
+  constructor(readonly profile: Profile) {
+    this.settings = {
+      // With no server, clips then wait as local rather than fail to upload.
+      network: profile === 'local' ? 'none' : 'wifi',
+      freeBytes: 20e9,
+      passcode: true,
+      notificationsAllowed: true,
+      ...(JSON.parse(localStorage.getItem(`${profile}/settings`) ?? '{}') as object),
+    };
     makeAutoObservable(this, {
       settings: observableRef,
       unlockRequest: observableRef,
@@ -65,7 +64,7 @@ export class Simulator {
 
   set(change: Partial<PhoneSettings>): void {
     this.settings = { ...this.settings, ...change };
-    localStorage.setItem(SETTINGS, JSON.stringify(this.settings));
+    localStorage.setItem(`${this.profile}/settings`, JSON.stringify(this.settings));
   }
 
   leave(): void {

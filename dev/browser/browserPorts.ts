@@ -14,15 +14,11 @@ import { serveLocalAddresses } from './localAddresses';
 import { localStore } from './localStore';
 import { SYSTEM_SETTINGS, type Simulator } from './Simulator';
 
-/** Each `profile` is a phone of its own, which knows nothing of another's accounts. */
-export async function browserPorts(
-  simulator: Simulator,
-  profile: string,
-): Promise<Omit<Ports, 'backend'>> {
+export async function browserPorts(simulator: Simulator): Promise<Omit<Ports, 'backend'>> {
   const streams = new BrowserStreams();
   await serveLocalAddresses(async (url) => streams.served.get(url) ?? servedFile(url));
   await BrowserFolder.unfinished.erase();
-  const secrets = localStore(`${profile}/keychain`);
+  const secrets = localStore(`${simulator.profile}/keychain`);
   const { locale } = new Intl.DateTimeFormat().resolvedOptions();
 
   return {
@@ -64,7 +60,7 @@ export async function browserPorts(
     },
     presence: signalOf(() => simulator.presence),
     stores: {
-      plain: localStore(`${profile}/plain`),
+      plain: localStore(`${simulator.profile}/plain`),
       openEncrypted: (id, key) => EncryptedStore.open(id, key),
       erase: (id) => EncryptedStore.erase(id),
     },

@@ -10,6 +10,8 @@ const cache = new BrowserFolder('camera');
 /** A browser keeps a file only once it is closed, so each second of a take is a file of its own. */
 const pieces = new BrowserFolder('camera-pieces');
 const underWay = new Set<string>();
+/** A lock, as a second join of the same take would write over it with whatever pieces were left. */
+const JOINING = 'joining';
 
 /** Records until `stop` aborts or the camera closes. A reload leaves what it had, as a kill does. */
 export async function recordTake(stream: MediaStream, stop: AbortSignal): Promise<Footage | null> {
@@ -36,15 +38,17 @@ export async function recordTake(stream: MediaStream, stop: AbortSignal): Promis
     recorder.start(PIECE_MS);
     await new Promise((resolve) => (recorder.onstop = resolve));
     await written;
-    return count > 0 ? await join(take) : null;
+    return count > 0 ? await navigator.locks.request(JOINING, () => join(take)) : null;
   } finally {
     underWay.delete(take);
   }
 }
 
 export async function leftoverTakes(): Promise<(Footage & { modifiedAt: number })[]> {
-  const takes = new Set((await pieces.names()).map((name) => name.split('.')[0]!));
-  for (const take of takes.difference(underWay)) await join(take);
+  await navigator.locks.request(JOINING, async () => {
+    const takes = new Set((await pieces.names()).map((name) => name.split('.')[0]!));
+    for (const take of takes.difference(underWay)) await join(take);
+  });
   return Promise.all(
     (await cache.names()).map(async (name) => ({
       ...footage(name),

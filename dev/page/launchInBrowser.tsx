@@ -30,8 +30,8 @@ export async function launchInBrowser(): Promise<ComponentType> {
 
   // An exported page serves many tests, each with a server of its own, so it is told at run time.
   const defaultAddress = localStorage.getItem('server') ?? process.env.EXPO_PUBLIC_DEV_SERVER;
-  const simulator = new Simulator();
-  const ports = await browserPorts(simulator, defaultAddress ? 'with-server' : 'local');
+  const simulator = new Simulator(defaultAddress ? 'with-server' : 'local');
+  const ports = await browserPorts(simulator);
   const fetch = simulatedFetch(simulator);
   const backend = defaultAddress
     ? httpBackend({ crypto: ports.crypto, defaultAddress, allowHttp: true, fetch })

@@ -23,6 +23,8 @@ export async function addEntries(session: Session, samples: SampleEntry[]): Prom
       const video = await sampleVideo(rooms[entries.length % rooms.length]!, entry.durationSec);
       await clipFiles.writeVideo(entry, (append) => append(video));
       await clipFiles.makeThumbnail(entry);
+      // At once, or a reload would find a video with no record and offer it as a draft.
+      diary.add(entry);
     }
     entries.push(entry);
   }

@@ -70,7 +70,7 @@ async function encodePicture(room: Room) {
 async function encodeSound() {
   const loop: Loop<EncodedAudioChunkMetadata> = [];
   const encoder = new AudioEncoder(into(loop));
-  encoder.configure(SOUND);
+  encoder.configure({ ...SOUND, opus: { frameDuration: 100_000 } });
   const data = new Float32Array(BREATH_SEC * SOUND.sampleRate).map((_, index) => {
     const angle = (2 * Math.PI * index) / SOUND.sampleRate;
     return CHORD.reduce((sum, hertz) => sum + CHORD_VOLUME * Math.sin(hertz * angle), 0);

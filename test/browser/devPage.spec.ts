@@ -9,9 +9,8 @@ test('the panel adds a sample diary and cuts the network, and dialogs stay on th
   await phone.signUp();
   await page.getByRole('radio', { name: 'None' }).check();
   await phone.tap('Add a sample diary');
-  await expect(phone.entries.first()).toHaveAccessibleName(/^Slept through, finally.*Local$/, {
-    timeout: 0,
-  });
+  await expect(phone.entries.first()).toHaveAccessibleName(/^Slept through, finally.*Local$/);
+  await expect(phone.text(/^Added \d+ entries/)).toBeVisible({ timeout: 0 });
 
   await phone.entries.first().click();
   await phone.tap('Delete');

@@ -72,3 +72,10 @@ test.each([false, true])(
     expect(help.session).toBeNull();
   },
 );
+
+test('whoever is watching a presentation gets neither the plan nor a way into the diary', async () => {
+  const { core } = await localPhone();
+  core.session!.presentation.start([], true, { name: 'Appointment' });
+  const help = new Help(core);
+  expect([help.session, help.diaryIsOpen]).toEqual([null, false]);
+});

@@ -95,14 +95,16 @@ function MoodCounts({ entries }: { entries: Incoming[] }): ReactNode {
   const counts = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
   for (const { mood } of entries) if (mood) counts[mood]++;
   return (
-    <Row wrap spread gap={0} style={{ marginTop: 12, rowGap: 8, alignItems: 'flex-start' }}>
+    <Row gap={0} style={{ marginTop: 12, marginHorizontal: -8, alignItems: 'flex-start' }}>
       {moods.map((mood) => (
-        <Column key={mood} accessible gap={2} style={{ minWidth: 48, alignItems: 'center' }}>
+        <Column key={mood} accessible grow gap={2} style={{ alignItems: 'center' }}>
           <MoodFace mood={mood} size={44} />
-          <Text variant="caption" tone="muted">
+          <Text variant="label" maxFontSizeMultiplier={1.3}>
+            {counts[mood].toLocaleString('en')}
+          </Text>
+          <Text variant="caption" tone="muted" centered maxFontSizeMultiplier={1.6}>
             {moodWords[mood]}
           </Text>
-          <Text variant="label">{counts[mood].toLocaleString('en')}</Text>
         </Column>
       ))}
     </Row>

@@ -103,7 +103,7 @@ function ScaleQuestion({ question, answers, onAnswer }: Asking<Questions['scale'
   return (
     <Card title="What scale did you use?" gap={12}>
       <Text variant="small" tone="muted">
-        {`The moods in this file run from ${question.least} to ${question.greatest}. Each becomes the nearest of the diary’s five, and a number that changes is kept in the note.`}
+        {`The moods in this file run from ${question.least} to ${question.greatest}. Each becomes the nearest of the diary’s five moods. Where that changes a number, the entry’s note keeps yours.`}
       </Text>
       {field('worst')}
       {field('best')}

@@ -28,6 +28,11 @@ export interface Skipped {
 export const dateOrders = ['day-first', 'month-first', 'year-first'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
+export interface DateOption {
+  order: DateOrder;
+  day: Day;
+}
+
 /** The numbers for the worst mood and the best. Either can be the greater. */
 export interface Scale {
   worst: number;
@@ -45,7 +50,7 @@ export function scaleOf(typedWorst: string, typedBest: string): Scale | null {
 export interface Questions {
   moodNames: { name: string; rows: number }[];
   /** A date from the file, and the days that it could be. */
-  dateOrder: { written: string; options: { order: DateOrder; day: Day }[] } | null;
+  dateOrder: { written: string; options: DateOption[] } | null;
   /** The least and the greatest of the moods that are numbers. Unless `needed`, they are 1 to 5. */
   scale: { least: number; greatest: number; needed: boolean } | null;
   /** Columns that an entry has no field for. */

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../../../diary/days';
 import { fold } from '../../../diary/text';
 import { calendarDay } from '../calendarDay';
-import { dateOrders, type DateOrder, type Questions } from '../Reading';
+import { dateOrders, type DateOption, type DateOrder, type Questions } from '../Reading';
 import { monthsByName } from './monthsByName';
 import { minuteOf, minuteOfFraction, splitTime } from './times';
 
@@ -9,109 +9,96 @@ import { minuteOf, minuteOfFraction, splitTime } from './times';
 const SERIAL_EPOCH = '1899-12-30';
 const LONGEST = 80;
 
-/** The day that a date is under each order, for the orders that can read it. */
-type Days = Partial<Record<DateOrder, Day>>;
+/** Year, month and day. */
+type Parts = (string | undefined)[];
 
 export interface WrittenDate {
-  days: Days;
+  /** One for each order that can read it. */
+  options: [DateOption, ...DateOption[]];
   /** When the cell holds a time too. */
   minute: number | null;
 }
-
-const distinct = (days: Days, orders: readonly DateOrder[]): Day[] => [
-  ...new Set(orders.flatMap((order) => days[order] ?? [])),
-];
 
 /**
  * A file's dates. Date libraries settle 01/02/24 by locale, one date at a time. Here the whole column
  * settles it, and if it cannot, the user does.
  */
 export class DateColumn {
-  private readonly seen = new Map<string, Days>();
+  private readonly seen = new Map<string, { written: string; options: DateOption[] }>();
   private readonly months = monthsByName();
   /** The orders under which every date so far can be read. */
   private fitting: readonly DateOrder[] = dateOrders;
 
   constructor(private readonly latest: Day) {}
 
-  /** `year` comes from a column of its own. It wins, as a spreadsheet adds this year to "3 January". */
-  add(written: string, year: number | null): WrittenDate {
-    if (written.length > LONGEST) return { days: {}, minute: null };
-    const text = fold(written);
-    const [, serial, fraction] = /^(\d{5})(?:[.,](\d+))?$/.exec(text) ?? [];
-    if (serial) {
-      const minute = Number(fraction) > 0 ? minuteOfFraction(Number(`0.${fraction}`)) : null;
-      return { days: this.daysOf(addDays(SERIAL_EPOCH, Number(serial)), year), minute };
-    }
-    const { date, time } = splitTime(text);
-    const minute = time === undefined ? null : minuteOf(time);
-    return { days: time !== undefined && minute === null ? {} : this.daysOf(date, year), minute };
+  /**
+   * Null when it is not a date. `year` comes from a column of its own, and wins, because a spreadsheet
+   * adds the present year to "3 January".
+   */
+  add(cell: string, year: number | null): WrittenDate | null {
+    if (cell.length > LONGEST) return null;
+    const { date, time } = splitTime(fold(cell));
+    const [, serial, fraction] = /^(\d{5})(?:[.,](\d+))?$/.exec(date) ?? [];
+    let minute = Number(fraction) > 0 ? minuteOfFraction(Number(`0.${fraction}`)) : null;
+    if (time !== undefined) minute = minuteOf(time);
+    if (time !== undefined && minute === null) return null;
+
+    const written = serial ? addDays(SERIAL_EPOCH, Number(serial)) : date;
+    const options = this.optionsOf(written, year);
+    return options.length > 0 ? { options: options as WrittenDate['options'], minute } : null;
   }
 
+  /** Like `dayOf`, this is for once every date has been added. */
   get question(): Questions['dateOrder'] {
-    for (const [key, days] of this.seen) {
-      if (distinct(days, this.orders).length < 2) continue;
-      const options = this.orders.flatMap((order) => {
-        const day = days[order];
-        return day ? { order, day } : [];
-      });
-      return { written: key.slice(0, key.lastIndexOf('|')), options };
+    for (const { written, options } of this.seen.values()) {
+      const open = options.filter(({ order }) => this.mightBe(order));
+      if (open.some(({ day }) => day !== open[0]?.day)) return { written, options: open };
     }
     return null;
   }
 
-  /** Once every date has been added. With its question unanswered, it is one of the days it could be. */
-  dayOf({ days }: WrittenDate, answer: DateOrder | null): Day | null {
-    const order = answer ?? this.orders[0];
-    return (order && days[order]) ?? distinct(days, dateOrders)[0] ?? null;
+  /** While the question is unanswered, it is one of the days that it could be. */
+  dayOf({ options }: WrittenDate, answer: DateOrder | null): Day {
+    const meant = answer ?? this.fitting[0];
+    return (options.find(({ order }) => order === meant) ?? options[0]).day;
   }
 
   /** A column that mixes orders fits none, and then any might be meant. */
-  private get orders(): readonly DateOrder[] {
-    return this.fitting.length > 0 ? this.fitting : dateOrders;
+  private mightBe(order: DateOrder): boolean {
+    return this.fitting.length === 0 || this.fitting.includes(order);
   }
 
-  private daysOf(date: string, year: number | null): Days {
-    const key = `${date}|${year}`;
+  private optionsOf(written: string, year: number | null): DateOption[] {
+    const key = `${year} ${written}`;
     const known = this.seen.get(key);
-    if (known) return known;
+    if (known) return known.options;
 
-    const possible = this.readings(date).flatMap(([order, y, m, d]) => {
+    const options: DateOption[] = [];
+    for (const order of dateOrders) {
+      const [y, m, d] = this.partsOf(written, order);
       const day = calendarDay(year ?? fullYear(y), Number(m), Number(d));
-      return day === null ? [] : [[order, day] as const];
-    });
-    // 31/01/24 is not in 2031. But a swap of day and month is never settled by one being in the future.
-    const days: Days = Object.fromEntries(
-      possible.filter(
-        ([order, day]) => order !== 'year-first' || day <= this.latest || day === possible[0]?.[1],
-      ),
-    );
-    if (possible.length > 0) this.fitting = this.fitting.filter((order) => days[order]);
-    this.seen.set(key, days);
-    return days;
+      if (day === null) continue;
+      // 31/01/24 is not in 2031. But being in the future never settles a swap of day and month.
+      const farFetched = order === 'year-first' && day > this.latest && day !== options[0]?.day;
+      if (!farFetched) options.push({ order, day });
+    }
+    if (options.length > 0)
+      this.fitting = this.fitting.filter((fits) => options.some(({ order }) => order === fits));
+    this.seen.set(key, { written, options });
+    return options;
   }
 
-  /** Year, month and day as each order would take them. */
-  private readings(date: string): [DateOrder, ...(string | undefined)[]][] {
-    const [a, b, c, extra] =
-      /^(\d{4})(\d\d)(\d\d)$/.exec(date)?.slice(1) ?? date.match(/\d+/g) ?? [];
-    const always = (...parts: (string | undefined)[]) =>
-      dateOrders.map((order): [DateOrder, ...typeof parts] => [order, ...parts]);
-    if (a === undefined || extra !== undefined) return [];
+  private partsOf(written: string, order: DateOrder): Parts {
+    const numbers = /^(\d{4})(\d\d)(\d\d)$/.exec(written)?.slice(1) ?? written.match(/\d+/g) ?? [];
+    const [a = '', b, c] = numbers;
+    // The last such word, since a weekday comes first and "mar" is also a Tuesday.
+    const words = written.split(/[\d\s.,/'-]+/);
+    const month = words.flatMap((word) => this.months.get(word)?.toString() ?? []).pop();
 
-    // The last such word, since a weekday comes first and "mar" is also Tuesday.
-    const words = date.split(/[\d\s.,/'-]+/);
-    const month = words.flatMap((word) => this.months.get(word) ?? []).pop();
-    if (month !== undefined) {
-      if (c !== undefined) return [];
-      return a.length === 4 ? always(a, `${month}`, b) : always(b, `${month}`, a);
-    }
-    if (a.length === 4) return always(a, b, c);
-    return [
-      ['day-first', c, b, a],
-      ['month-first', c, a, b],
-      ['year-first', a, b, c],
-    ];
+    if (month && c === undefined) return a.length === 4 ? [a, month, b] : [b, month, a];
+    if (numbers.length > 3 || /\d\D*[a-z]\D*\d/.test(written)) return [];
+    if (a.length === 4 || order === 'year-first') return [a, b, c];
+    return order === 'day-first' ? [c, b, a] : [c, a, b];
   }
 }
 

@@ -82,7 +82,11 @@ export class MoodColumn {
     if (number !== null && (!moods[number - 1] || outOf !== '5' || percent))
       this.isOneToFive = false;
 
-    const mood = this.byName.get(folded) ?? { name: oneLine(cell).normalize(), rows: 0, number };
+    const mood = this.byName.get(folded) ?? {
+      name: oneLine(cell).normalize('NFKC').replace(/\.$/, ''),
+      rows: 0,
+      number,
+    };
     this.byName.set(folded, mood);
     return mood;
   }

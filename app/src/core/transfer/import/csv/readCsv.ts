@@ -56,16 +56,16 @@ class Sheet {
       return () => skip('It has more cells than there are headings. Put its text in quotes.');
 
     const written = this.writtenDate(cells);
+    if (written === '') return () => skip('It has no date.');
     const date = this.dates.add(written, this.year(cells));
+    if (!date) return () => skip(`${quoted(written)} is not a whole date, such as 2024-01-31.`);
     const mood = this.moods.add(this.cell(cells, indexOf.mood));
+    if (!mood) return () => skip('It has no mood.');
     for (const index of others) if (this.cell(cells, index)) this.filledOthers.add(index);
 
     return (answers) => {
       const day = this.dates.dayOf(date, answers.dateOrder);
-      if (written === '') return skip('It has no date.');
-      if (day === null) return skip(`${quoted(written)} is not a whole date, such as 2024-01-31.`);
       if (day > this.latest) return skip(`${quoted(written)} is in the future.`);
-      if (mood === null) return skip('It has no mood.');
       const level = levelOf(mood, answers);
       if (typeof level === 'string') return skip(level);
 

@@ -10,6 +10,7 @@ import { simulatedFetch } from '../browser/simulatedFetch';
 import { Simulator } from '../browser/Simulator';
 import { localBackend } from '../local/localBackend';
 import { addEntries } from '../sample/addEntries';
+import { allowKeyboardProps } from './allowKeyboardProps';
 import { DevPage } from './DevPage';
 import { keepForOffline } from './keepForOffline';
 import { SampleDiaryButton } from './SampleDiaryButton';
@@ -27,6 +28,7 @@ const views = { Camera: BrowserCameraView, Player: BrowserPlayerView };
 export async function launchInBrowser(): Promise<ComponentType> {
   takeOverFromOtherTabs();
   keepForOffline();
+  allowKeyboardProps();
 
   // An exported page serves many tests, each with a server of its own, so it is told at run time.
   const defaultAddress = localStorage.getItem('server') ?? process.env.EXPO_PUBLIC_DEV_SERVER;

@@ -12,7 +12,7 @@ export interface DailyMood extends Tally {
 export function dailyMoods(entries: readonly Entry[]): DailyMood[] {
   const days: DailyMood[] = [];
   let current: DailyMood | undefined;
-  for (const entry of entries) {
+  entries.forEach((entry) => {
     if (current?.day !== entry.day) {
       current = { day: entry.day, count: 0, sum: 0, clips: 0 };
       days.push(current);
@@ -20,7 +20,7 @@ export function dailyMoods(entries: readonly Entry[]): DailyMood[] {
     current.count++;
     current.sum += entry.mood;
     if (isClip(entry)) current.clips++;
-  }
+  });
   return days;
 }
 

@@ -46,14 +46,15 @@ export function graphsOf(
 }
 
 function byTag(entries: readonly Entry[], tagsById: ReadonlyMap<string, Tag>): Group<Tag>[] {
-  // Ids that read as the same tag share its group.
-  const groups = new Map<string, Group<Tag>>();
-  for (const [id, tag] of tagsById) {
-    const group = groups.get(tag.id) ?? new Group(tag);
-    groups.set(id, group).set(tag.id, group);
-  }
-  for (const entry of entries) for (const id of entry.tagIds) groups.get(id)?.add(entry);
-  return [...new Set(groups.values())]
+  // Ids that read as the same tag share its group. Hermes reads this faster than a Map.
+  const groups = Object.create(null) as Record<string, Group<Tag>>;
+  for (const [id, tag] of tagsById) groups[id] = groups[tag.id] ??= new Group(tag);
+  // On Hermes, starting a for-of for each entry takes as long as all the rest of the graphs.
+  entries.forEach((entry) => {
+    const { tagIds } = entry;
+    for (let at = 0; at < tagIds.length; at++) groups[tagIds[at] as string]?.add(entry);
+  });
+  return [...new Set(Object.values(groups))]
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count || compareText(a.subject.name, b.subject.name));
 }

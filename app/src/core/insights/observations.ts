@@ -8,7 +8,7 @@ const FEWEST = 5;
 /** A long diary can prove a difference too small to feel. */
 const SMALLEST_DIFFERENCE = 0.3;
 /** How often chance alone may give an observation, however many groups are compared. */
-const FALSE_ALARMS = 0.04;
+const FALSE_ALARMS = 0.03;
 
 /** A group that the user rated differently from their other entries. */
 export interface Observation<Subject> {

@@ -1,8 +1,10 @@
-import type { Day } from '../diary/days';
+import { wallTime, type Day } from '../diary/days';
 import type { Entry } from '../diary/records';
 import type { Filter } from '../diary/search';
 import { Group } from './Group';
 import { weekdayOf } from './units';
+
+const HOUR_MS = 3_600_000;
 
 /** A time that comes round again, such as Mondays. The Diary can be filtered by it as it is. */
 export type Recurring = NonNullable<Filter['only']> & {
@@ -33,10 +35,7 @@ const timeOfHour = Array.from({ length: 24 }, (_, hour) => {
 });
 
 /** On the clock where the entry was made. */
-function hourOf({ createdAt, utcOffsetMin }: Entry): number {
-  const minute = Number(createdAt.slice(11, 13)) * 60 + Number(createdAt.slice(14, 16));
-  return Math.floor((minute + utcOffsetMin) / 60 + 24) % 24;
-}
+const hourOf = (entry: Entry): number => ((Math.floor(wallTime(entry) / HOUR_MS) % 24) + 24) % 24;
 
 /** Monday first. */
 export function byWeekday(entries: readonly Entry[]): Group<Recurring>[] {
@@ -60,6 +59,6 @@ function grouped(
   const groups = names.map(
     (name, index) => new Group({ ...name, test: (entry: Entry) => indexOf(entry) === index }),
   );
-  for (const entry of entries) groups[indexOf(entry)]?.add(entry);
+  entries.forEach((entry) => groups[indexOf(entry)]?.add(entry));
   return groups;
 }

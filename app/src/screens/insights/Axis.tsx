@@ -24,7 +24,9 @@ export function Axis({ labels, spread }: Props): ReactNode {
           variant="caption"
           tone="muted"
           maxFontSizeMultiplier={1.1}
-          style={!spread && { flex: 1 }}
+          adjustsFontSizeToFit
+          numberOfLines={label.split(' ').length}
+          style={!spread && { flex: 1, minWidth: 0 }}
         >
           {label}
         </Text>

@@ -22,9 +22,20 @@ interface Props {
 
 export function RhythmCard({ title, groups, span, children }: Props): ReactNode {
   const openDiary = useOpenDiary();
+  const open = ({ subject }: Group<Recurring>): void => openDiary({ days: span, only: subject });
   if (groups.every(({ count }) => count === 0)) return null;
   return (
-    <GraphCard title={title} summary="Average mood (number of entries)">
+    <GraphCard
+      title={title}
+      summary="Average above, number of entries below"
+      rows={() =>
+        groups.map((group) => ({
+          title: group.subject.label,
+          detail: moodText(group),
+          onPress: group.count > 0 ? () => open(group) : undefined,
+        }))
+      }
+    >
       <Columns
         max={moods.length}
         bars={groups.map((group) => ({
@@ -32,10 +43,11 @@ export function RhythmCard({ title, groups, span, children }: Props): ReactNode 
             ? noBar
             : { value: meanOf(group), figure: meanText(group), color: moodColors[moodOf(group)] }),
           label: `${group.subject.label}, ${moodText(group)}`,
-          onPress: () => openDiary({ days: span, only: group.subject }),
+          onPress: () => open(group),
         }))}
       />
-      <Axis labels={groups.map(({ subject, count }) => `${subject.short}\n(${count})`)} />
+      <Axis labels={groups.map(({ subject }) => subject.short)} />
+      <Axis labels={groups.map(({ count }) => String(count))} />
       {children}
     </GraphCard>
   );

@@ -2,10 +2,6 @@ import { useState, type ReactNode } from 'react';
 import type { Graphs } from '../../core/insights/graphs';
 import { fittingUnit, seriesOf, type Period, type Series } from '../../core/insights/series';
 import { units, type Unit } from '../../core/insights/units';
-import { IconButton } from '../../ui/Button';
-import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/List';
-import { Sheet } from '../../ui/Sheet';
 import { useFormats } from '../context';
 import { GraphCard } from './GraphCard';
 import { Pager } from './Pager';
@@ -24,11 +20,10 @@ interface Props {
   children: (series: Series) => ReactNode;
 }
 
-/** A graph over time, with its units, its pages and the same figures as a list. */
+/** A graph over time, with its units and its pages. */
 export function SeriesCard(props: Props): ReactNode {
   const { graphs, first, finest, summary, describe, onOpen, children } = props;
   const formats = useFormats();
-  const [listed, setListed] = useState(false);
   const [zoom, setZoom] = useState<{ unit: Unit; page: number }>();
   const series = zoom ? seriesOf(graphs.days, graphs.span, { ...zoom, size: first.size }) : first;
   const { unit } = series;
@@ -39,14 +34,12 @@ export function SeriesCard(props: Props): ReactNode {
     <GraphCard
       title={title}
       summary={summary}
-      action={
-        <IconButton
-          label={`${title} as a list`}
-          icon="list-outline"
-          tone="muted"
-          size={22}
-          onPress={() => setListed(true)}
-        />
+      rows={() =>
+        series.periods.toReversed().map((period) => ({
+          title: periodName(period.span, unit, formats),
+          detail: describe(period),
+          onPress: period.count > 0 ? () => onOpen(period) : undefined,
+        }))
       }
     >
       <UnitChoice
@@ -57,26 +50,6 @@ export function SeriesCard(props: Props): ReactNode {
       />
       {children(series)}
       <Pager title={title} series={series} onChange={(page) => setZoom({ unit, page })} />
-      {listed && (
-        <Sheet title={title} onClose={() => setListed(false)}>
-          <Column gap={0}>
-            {series.periods.toReversed().map((period) => {
-              const open = (): void => {
-                setListed(false);
-                onOpen(period);
-              };
-              return (
-                <ListRow
-                  key={period.span.from}
-                  title={periodName(period.span, unit, formats)}
-                  detail={describe(period)}
-                  onPress={period.count > 0 ? open : undefined}
-                />
-              );
-            })}
-          </Column>
-        </Sheet>
-      )}
     </GraphCard>
   );
 }

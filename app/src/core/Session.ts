@@ -85,7 +85,7 @@ export class Session implements SessionContext {
       ports,
       signal,
     });
-    this.browsing = new Browsing(diary);
+    this.browsing = new Browsing(diary, ports.clock);
     this.drafts = new Drafts(this);
     this.appointment = new Appointment(this);
     this.presentation = new Presentation(this);

@@ -17,5 +17,16 @@ export async function inSlices<T>(
   }
 }
 
+/** As `inSlices`, for work that takes `step` things at a time. */
+export function inRanges(
+  length: number,
+  step: number,
+  clock: Clock,
+  work: (start: number, end: number) => void,
+): Promise<void> {
+  const starts = Array.from({ length: Math.ceil(length / step) }, (_, index) => index * step);
+  return inSlices(starts, clock, (start) => work(start, start + step));
+}
+
 export const giveWay = (clock: Clock): Promise<void> =>
   new Promise((resume) => clock.after(0, resume));

@@ -2,6 +2,8 @@ import equal from 'fast-deep-equal';
 import { readChecked, writeChecked } from '../diary/checkedValue';
 import { kinds, type Snapshot, type Stamped } from '../diary/records';
 import type { Change, Replica } from '../diary/Replica';
+import { inSlices } from '../inSlices';
+import type { Clock } from '../ports/Clock';
 import type { KeyValueStore } from '../ports/Stores';
 
 const KEY = 'sync/ledger';
@@ -31,15 +33,27 @@ export class Ledger {
   constructor(
     private readonly replica: Replica,
     private readonly store: KeyValueStore,
+    private readonly clock: Clock,
   ) {
     replica.onLoaded(() => this.resume());
     replica.onChange((change) => this.note(change));
   }
 
   /** `meta.json` has just been merged or written, and holds `snapshot`. */
-  rebase(etag: string | null, snapshot: Snapshot): void {
+  async rebase(etag: string | null, snapshot: Snapshot): Promise<void> {
+    const ours = this.replica.snapshot();
+    // Edits made meanwhile add themselves, and with no ETag a kill only means comparing again.
+    [this.etag, this.ahead] = [null, new Set()];
+    for (const kind of kinds) {
+      const known = new Map<string, Stamped>();
+      await inSlices<Stamped>(snapshot[kind] ?? [], this.clock, (record) =>
+        known.set(record.id, record),
+      );
+      await inSlices<Stamped>(ours[kind] ?? [], this.clock, (record) => {
+        if (!equal(record, known.get(record.id))) this.ahead.add(record.id);
+      });
+    }
     this.etag = etag;
-    this.ahead = new Set(idsBeyond(this.replica.snapshot(), snapshot));
     this.save();
   }
 

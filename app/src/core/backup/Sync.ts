@@ -30,7 +30,7 @@ export class Sync {
     private readonly context: BackupContext,
     private readonly events: SyncEvents,
   ) {
-    this.ledger = new Ledger(context.diary.replica, context.store);
+    this.ledger = new Ledger(context.diary.replica, context.store, context.ports.clock);
   }
 
   /** One at a time, on a loaded diary. Resolves once the server holds every change made before. */
@@ -69,7 +69,7 @@ export class Sync {
         ...whole,
         snapshot: replica.snapshot(),
       });
-      ledger.rebase(written.etag, written.snapshot);
+      await ledger.rebase(written.etag, written.snapshot);
     }
 
     const snapshot = replica.snapshot(ledger.ahead);
@@ -100,7 +100,7 @@ export class Sync {
 
   private async pullWhole(knownEtag: string | null): Promise<Version | null> {
     const whole = await this.pull(metaPath(this.context.owner.userId), knownEtag);
-    if (whole) this.ledger.rebase(whole.etag, whole.snapshot);
+    if (whole) await this.ledger.rebase(whole.etag, whole.snapshot);
     return whole;
   }
 
@@ -111,16 +111,17 @@ export class Sync {
     if (file === 'unchanged') return null;
     if (file === 'absent') return absent;
     const meta = await decodeMeta(file.bytes, ports.clock);
-    diary.merge(meta.snapshot);
+    await diary.merge(meta.snapshot, ports.clock);
     return { ...meta, etag: file.etag };
   }
 
   private async push(path: string, version: Version): Promise<Version> {
-    const etag = await this.context.media.write(
+    const { media, ports, signal } = this.context;
+    const etag = await media.write(
       path,
-      encodeMeta(version),
+      await encodeMeta(version, ports.clock),
       version.etag,
-      this.context.signal,
+      signal,
     );
     return { ...version, etag };
   }

@@ -1,5 +1,6 @@
 import { thumbnailPath, userPrefix, videoPath } from '@diary/protocol';
 import { isClip, type Clip } from '../diary/records';
+import { inSlices } from '../inSlices';
 import type { BackupContext } from './BackupContext';
 import { uploadThumbnail } from './UploadQueue';
 
@@ -8,16 +9,22 @@ import { uploadThumbnail } from './UploadQueue';
  * have it uploaded again, by whichever phone has it. Gives the deleted clips that still have files.
  */
 export async function compareWithServer(context: BackupContext): Promise<string[]> {
-  const { owner, media, diary, device, signal } = context;
+  const { owner, media, diary, device, ports, signal } = context;
   const clipsBefore = diary.entries.filter(isClip);
-  const paths = new Set(
-    (await media.list(userPrefix(owner.userId), signal)).map(({ path }) => path),
-  );
+  const paths = new Set<string>();
+  const files = await media.list(userPrefix(owner.userId), signal);
+  await inSlices(files, ports.clock, ({ path }) => paths.add(path));
   const hasVideo = (id: string): boolean => paths.has(videoPath(owner.userId, id));
   const hasThumbnail = (id: string): boolean => paths.has(thumbnailPath(owner.userId, id));
 
+  const doubtful: Clip[] = [];
+  await inSlices(clipsBefore, ports.clock, (clip) => {
+    if (clip.remote !== 'stored' || !hasVideo(clip.id) || !hasThumbnail(clip.id))
+      doubtful.push(clip);
+  });
+
   // The list is already out of date for a clip whose upload ended meanwhile.
-  const clips = clipsBefore.filter(
+  const clips = doubtful.filter(
     ({ id, remote }) => diary.clip(id) && diary.clip(id)?.remote === remote,
   );
   const mark = (remote: Clip['remote'], test: (clip: Clip) => boolean): void =>

@@ -1,4 +1,4 @@
-import { observable, runInAction, type ObservableSet } from 'mobx';
+import { createAtom } from 'mobx';
 import type { Container, Footage } from '../ports/Camera';
 import type { Append, Folder, LocalFile } from '../ports/Files';
 import type { VideoTools } from '../ports/VideoTools';
@@ -19,7 +19,9 @@ const idOf = (name: string): string => name.slice(0, name.lastIndexOf('.'));
  * record of which are here, so there is no list to fall out of step with it.
  */
 export class ClipFiles {
-  private readonly names: ObservableSet<string>;
+  /** Filling an observable set with thousands of names would be most of a launch. */
+  private readonly nameSet: Set<string>;
+  private readonly atom = createAtom('ClipFiles');
 
   constructor(
     private readonly folder: Folder,
@@ -27,13 +29,11 @@ export class ClipFiles {
     private readonly replica: Replica,
     private readonly videoTools: VideoTools,
   ) {
-    this.names = observable.set(names, { deep: false });
-    // What cannot be removed now still has its tombstone at the next launch.
-    const sweep = (): void => void this.removeDeleted().catch(() => {});
-    replica.onLoaded(sweep);
-    replica.onChange(({ ids }) => {
-      if (ids.some((id) => replica.isDeleted(id))) sweep();
-    });
+    this.nameSet = new Set(names);
+    replica.onLoaded(() => this.removeFilesOf(replica.tables.deleted.all));
+    replica.onChange(({ ids }) =>
+      this.removeFilesOf(ids.flatMap((id) => replica.tables.deleted.get(id) ?? [])),
+    );
   }
 
   hasVideo(video: Video): boolean {
@@ -99,9 +99,17 @@ export class ClipFiles {
     return this.remove(thumbnailName(video));
   }
 
-  private async removeDeleted(): Promise<void> {
-    const doomed = [...this.names].filter((name) => this.replica.isDeleted(idOf(name)));
-    await Promise.all(doomed.map((name) => this.remove(name)));
+  private get names(): ReadonlySet<string> {
+    this.atom.reportObserved();
+    return this.nameSet;
+  }
+
+  /** What cannot be removed now still has its tombstone at the next launch. */
+  private removeFilesOf(deleted: Video[]): void {
+    for (const { id } of deleted) {
+      for (const name of [`${id}.mp4`, `${id}.mov`, `${id}.jpg`])
+        if (this.nameSet.has(name)) this.remove(name).catch(() => {});
+    }
   }
 
   private uri(name: string): string | null {
@@ -110,13 +118,15 @@ export class ClipFiles {
 
   private async create(name: string, write: (name: string) => Promise<void>): Promise<void> {
     await write(name);
-    runInAction(() => this.names.add(name));
+    this.nameSet.add(name);
+    this.atom.reportChanged();
     // The clip may have been deleted while its file was on the way.
     if (this.replica.isDeleted(idOf(name))) await this.remove(name);
   }
 
   private async remove(name: string): Promise<void> {
     await this.folder.remove(name);
-    runInAction(() => this.names.delete(name));
+    this.nameSet.delete(name);
+    this.atom.reportChanged();
   }
 }

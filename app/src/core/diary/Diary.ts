@@ -1,4 +1,6 @@
-import { action, computed, makeObservable } from 'mobx';
+import { action, computed, makeObservable, runInAction } from 'mobx';
+import { inSlices } from '../inSlices';
+import type { Clock } from '../ports/Clock';
 import type { Moment } from './days';
 import {
   defaultPreferences,
@@ -37,7 +39,6 @@ export class Diary {
       entries: cached,
       addAll: action,
       edit: action,
-      merge: action,
       setPreferences: action,
     });
   }
@@ -120,11 +121,23 @@ export class Diary {
     this.replica.edit('preferences', defaultPreferences.id, changes);
   }
 
-  /** Takes in what other phones wrote to the backup. */
-  merge(snapshot: Snapshot): void {
-    const tagsBefore = this.replica.tables.tags.all;
-    this.replica.add(snapshot, 'backup');
-    this.tags.reviveUsed([...tagsBefore, ...(snapshot.tags ?? [])]);
+  /** Takes in what other phones wrote to the backup, a page at a time. */
+  async merge(snapshot: Snapshot, clock: Clock): Promise<void> {
+    const { deleted = [], entries = [], tags = [], ...rest } = snapshot;
+    const { tables } = this.replica;
+    const parts: Snapshot[] = [
+      { ...rest, tags: tags.filter(({ name }) => name !== '') },
+      ...[...tables.deleted.byPage(deleted).values()].map((page) => ({ deleted: page })),
+      ...[...tables.entries.byPage(entries).values()].map((page) => ({ entries: page })),
+    ];
+    await inSlices(parts, clock, (part) => this.replica.add(part, 'backup'));
+
+    // Only now is it known whether a tag that they deleted is still in use.
+    runInAction(() => {
+      const tagsBefore = tables.tags.all;
+      this.replica.add({ tags }, 'backup');
+      this.tags.reviveUsed([...tagsBefore, ...tags]);
+    });
   }
 
   /** Leaves alone the ids of tags that stay, and any whose tag has not arrived yet. */

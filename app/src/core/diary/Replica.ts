@@ -26,8 +26,8 @@ const pagings: { [K in Kind]?: Paging<RecordOf<K>> } = {
     order: (a, b) =>
       compareText(b.day, a.day) || compareText(b.createdAt, a.createdAt) || byId(a, b),
   },
-  // Undoing an import leaves thousands at once, so these are spread by id rather than by date.
-  deleted: { pageOf: ({ id }) => id.charAt(0), order: byId },
+  // Undoing an import leaves thousands, which no later deletion should have to write again.
+  deleted: { pageOf: ({ deletedAt }) => deletedAt, order: byId },
 };
 const onePage: Paging<Stamped> = { pageOf: () => 'all', order: byId };
 

@@ -57,9 +57,20 @@ export class Table<T extends { id: string }> {
       const page = readChecked<T[]>(this.store, this.prefix + name);
       this.unread.delete(name);
       if (!page) return void this.damaged.push(name);
-      this.stored.set(name, page);
-      for (const record of page.value) this.byId.set(record.id, record);
+      // A kill can leave a record that was moving to a later page in both.
+      const value = page.value.filter(({ id }) => !this.byId.has(id));
+      this.stored.set(name, { ...page, value });
+      for (const record of value) this.byId.set(record.id, record);
     });
+  }
+
+  byPage(records: Iterable<T>): Map<string, T[]> {
+    const pages = new Map<string, T[]>();
+    for (const record of records) {
+      const name = this.paging.pageOf(record);
+      if (!pages.get(name)?.push(record)) pages.set(name, [record]);
+    }
+    return pages;
   }
 
   announce(): void {
@@ -73,9 +84,8 @@ export class Table<T extends { id: string }> {
       for (const name of this.damaged.splice(0)) this.save(name, this.page(name));
 
     const leaving = new Set([...records, ...dropped].flatMap(({ id }) => this.byId.get(id) ?? []));
-    const arriving = new Map<string, T[]>();
-    for (const record of [...records, ...leaving]) arriving.set(this.paging.pageOf(record), []);
-    for (const record of records) arriving.get(this.paging.pageOf(record))?.push(record);
+    const arriving = this.byPage(records);
+    for (const name of this.byPage(leaving).keys()) if (!arriving.has(name)) arriving.set(name, []);
 
     for (const [name, added] of arriving) {
       const before = this.page(name);

@@ -3,7 +3,7 @@ import { isWithin, type DayRange } from './days';
 import type { Entry } from './records';
 import { perPage } from './Table';
 import type { Tags } from './Tags';
-import { fold } from './text';
+import { fold, foldLetters } from './text';
 
 /** Tags combine with AND, categories with OR, and the different kinds with AND. */
 export interface Filter {
@@ -18,12 +18,13 @@ export interface Filter {
 export const noFilter: Filter = { query: '', tagIds: [], categories: [], days: null, only: null };
 
 type Month = readonly Entry[];
+type Test = (entry: Entry, index: number) => boolean;
 
 /** Each entry's title and note. Folding a month as one string is several times faster on Hermes. */
-const foldedTexts = perPage((month: Month): string[] => {
+export const foldedTexts = perPage((month: Month): string[] => {
   const texts = month.map(({ title, note }) => `${title} ${note}`);
-  const folded = fold(texts.join('\0')).split('\0');
-  return folded.length === texts.length ? folded : texts.map(fold);
+  const folded = foldLetters(texts.join('\0')).split('\0');
+  return folded.length === texts.length ? folded : texts.map(foldLetters);
 });
 
 export function filterMonths(months: readonly Month[], filter: Filter, tags: Tags): Month[] {
@@ -45,15 +46,18 @@ export function filterMonths(months: readonly Month[], filter: Filter, tags: Tag
   if (tests.length === 0 && words.length === 0) return [...months];
 
   return months.map((month) => {
-    const texts = words.length > 0 ? foldedTexts(month) : [];
-    return month.filter((entry, index) => {
-      for (const { word, isInTags } of words)
-        if (!texts[index]?.includes(word) && !isInTags(entry)) return false;
-      for (const test of tests) if (!test(entry)) return false;
-      return true;
+    const wordTests = words.map(({ word, isInTags }): Test => {
+      const texts = foldedTexts(month);
+      return (entry, index) => texts[index]?.includes(word) || isInTags(entry);
     });
+    return month.filter([...tests, ...wordTests].reduce(both));
   });
 }
+
+const both =
+  (first: Test, second: Test): Test =>
+  (entry, index) =>
+    first(entry, index) && second(entry, index);
 
 function hasAnyOf(tagIds: string[]): (entry: Entry) => boolean {
   const wanted = new Set(tagIds);

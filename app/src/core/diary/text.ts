@@ -9,19 +9,19 @@ export const limits = {
 };
 
 /** Variation selectors and zero-width spaces. Joiners stay, as they change what is written. */
-const invisible = /[\uFE00-\uFE0F]|\u200B|\u2060|\uFEFF|\uDB40[\uDD00-\uDDEF]/g;
+const invisible = /[\uFE00-\uFE0F\u200B\u2060\uFEFF]|\uDB40[\uDD00-\uDDEF]/g;
 
-/** The one spelling by which tags are the same and searches match. Accents still count. */
-export function fold(text: string): string {
-  return text
+/** Accents still count. */
+export const foldLetters = (text: string): string =>
+  text
     .replace(invisible, '')
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/ß/g, 'ss')
-    .replace(/ς/g, 'σ')
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim();
-}
+    .replaceAll('ß', 'ss')
+    .replaceAll('ς', 'σ');
+
+/** The one spelling by which tags are the same and searches match. */
+export const fold = (text: string): string => oneLine(foldLetters(text));
 
 export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
 

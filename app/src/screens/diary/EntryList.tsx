@@ -1,12 +1,14 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useIsFocused } from '@react-navigation/native';
 import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isClip, type Entry } from '../../core/diary/records';
 import { isEntry, type Heading, type Row } from '../../core/diary/rows';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { useOutOfSight } from '../../ui/Layer';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
 import { useFormats, useSession } from '../context';
@@ -16,6 +18,7 @@ import { ListHeader } from './ListHeader';
 import { toggled } from './toggled';
 
 const CHECK_IN_BUTTON_ROOM = 76;
+const SCREENS_AHEAD = 5;
 
 const keyOf = (row: Row): string => row.id;
 const typeOf = (row: Row): string =>
@@ -26,6 +29,11 @@ const renderRow = ({ item }: { item: Row }): ReactNode =>
 export const EntryList = observer(function EntryList() {
   const { browsing } = useSession();
   const list = useRef<LegendListRef>(null);
+
+  // A hidden list measures new rows as nothing and so mounts them all. They wait until it shows again.
+  const [focused, outOfSight] = [useIsFocused(), useOutOfSight()];
+  const [rows, setRows] = useState<Row[]>([]);
+  if (focused && !outOfSight && rows !== browsing.rowsInReach) setRows(browsing.rowsInReach);
 
   useEffect(
     () =>
@@ -39,7 +47,9 @@ export const EntryList = observer(function EntryList() {
   return (
     <LegendList
       ref={list}
-      data={browsing.rows}
+      data={rows}
+      onEndReached={() => browsing.reachFurther()}
+      onEndReachedThreshold={SCREENS_AHEAD}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderRow}

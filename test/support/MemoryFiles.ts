@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { Append, Files, Folder } from '../../app/src/core/ports/Files';
 
 export class MemoryFiles implements Files {
@@ -41,7 +42,7 @@ export class MemoryFiles implements Files {
       write: async (name, fill: (append: Append) => Promise<void>) => {
         const pieces: Uint8Array[] = [];
         await fill(async (bytes) => void pieces.push(new Uint8Array(bytes)));
-        this.put(uri(name), new Uint8Array(Buffer.concat(pieces)));
+        this.put(uri(name), concatBytes(...pieces));
       },
       adopt: async (cacheUri, name) => {
         this.put(uri(name), this.bytesAt(cacheUri));

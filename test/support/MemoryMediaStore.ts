@@ -99,7 +99,7 @@ export class MemoryMediaStore implements MediaStore {
 
   /** Puts a file in place under a new ETag, as the operator could. */
   store(path: string, bytes: Uint8Array) {
-    const etag = `"${crypto.randomUUID()}"`;
+    const etag = `"${Math.random()}"`;
     this.files.set(path, { bytes, etag });
     return etag;
   }

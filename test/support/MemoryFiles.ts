@@ -7,6 +7,16 @@ export class MemoryFiles implements Files {
   readonly scratch = this.folder('scratch');
   free: number | null = 10e9;
   private writes = 0;
+  private home = 'file:///';
+
+  /** As iOS does to the app's folder at each update. */
+  move() {
+    for (const [uri, file] of [...this.disk]) {
+      this.disk.delete(uri);
+      this.disk.set(uri.replace(this.home, `${this.home}moved/`), file);
+    }
+    this.home += 'moved/';
+  }
 
   put(uri: string, bytes: Uint8Array) {
     this.disk.set(uri, { bytes, modifiedAt: ++this.writes });
@@ -24,7 +34,7 @@ export class MemoryFiles implements Files {
   }
 
   folder(id: string): Folder {
-    const uri = (name: string) => `file:///${id}/${name}`;
+    const uri = (name: string) => `${this.home}${id}/${name}`;
     const inside = () => [...this.disk.keys()].filter((key) => key.startsWith(uri('')));
     return {
       uri,

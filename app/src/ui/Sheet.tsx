@@ -55,6 +55,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
           </Row>
           <ScrollView
             tabIndex={0}
+            style={{ flexGrow: 0 }}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ gap: 12, paddingHorizontal: GUTTER, paddingVertical: 4 }}
           >

@@ -153,4 +153,14 @@ test('a file is refused, asked about, previewed, imported once and undone', asyn
   await phone.tap('Back');
   await phone.openTab('Diary');
   await expect(phone.text(/^No entries yet/)).toBeVisible();
+
+  await test.step('thousands of rows arrive behind a Diary that is out of sight', async () => {
+    await phone.seed([{ mood: 3 }]);
+    await phone.openTab('Settings');
+    await phone.tap(/^Import,/);
+    await choose(phone, csv(`Date,Mood${'\n2024-03-01,4'.repeat(2500)}`));
+    await phone.tap('Import 2,500 entries');
+    await phone.tap('See my diary');
+    await expect(phone.heading('March 2024')).toBeVisible();
+  });
 });

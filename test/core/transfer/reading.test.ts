@@ -32,6 +32,11 @@ describe('Daylio', () => {
   const resavings: Record<string, (rows: string[][]) => string> = {
     semicolons: (rows) => `sep=;\r\n${Papa.unparse(rows, { delimiter: ';' })}`,
     'tabs and old line ends': (rows) => Papa.unparse(rows, { delimiter: '\t', newline: '\r' }),
+    'each row in one cell': (rows) =>
+      Papa.unparse(
+        rows.map((row) => [Papa.unparse([row])]),
+        { delimiter: ';' },
+      ),
     'a title and empty rows': (rows) => `Mood, by date\n,,\n${Papa.unparse(rows)}\n \n,,,\n`,
     'other headings and order': ([headings, ...rows]) =>
       Papa.unparse(

@@ -84,8 +84,10 @@ export class Importer {
       try {
         await writer.write(file.name, pace);
       } catch (error) {
+        if (error instanceof NoSpaceError) throw error;
         // Once anything is written the preview is out of date, and using it again would add doubles.
-        if (!(error instanceof NoSpaceError)) this.finish({ at: 'start' });
+        this.finish({ at: 'start' });
+        this.context.notices.info('The import did not finish. Choose the file again for the rest.');
         throw error;
       }
       const { damaged } = writer;
@@ -116,7 +118,8 @@ export class Importer {
   private async advance(file: OpenFile, pace: Pace): Promise<void> {
     const { reading, answers } = file;
     if (!isAnswered(reading.questions, answers)) return this.go({ at: 'questions', file });
-    this.go({ at: 'preview', file, proposal: await propose(reading, answers, this.context, pace) });
+    const proposal = await propose(reading, answers, this.context, pace);
+    if (!pace.signal.aborted) this.go({ at: 'preview', file, proposal });
   }
 
   private finish(stage: Stage): void {

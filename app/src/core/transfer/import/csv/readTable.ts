@@ -36,7 +36,7 @@ export async function readTable(
     }
     for (const cells of data) {
       if (++number > headingRow && cells.some((cell) => cell.trim() !== ''))
-        rows.push({ number, cells });
+        rows.push({ number, cells: unwrapped(cells, delimiter, columns) });
     }
     requireRowCount(rows.length);
     pace.report(meta.cursor / text.length);
@@ -59,12 +59,20 @@ export async function readTable(
   return { columns, rows };
 }
 
+/** A spreadsheet that expects another separator opens each row as one cell, and saves it so. */
+function unwrapped(cells: string[], delimiter: string, { names }: Columns): string[] {
+  if (cells.length > 1) return cells;
+  const { data } = Papa.parse<string[]>(cells.join(), { delimiter, newline: '\n' });
+  return data.length === 1 && data[0]?.length === names.length ? data[0] : cells;
+}
+
 /** The row, and the separator, that name the most columns. A title can mention a date and a mood too. */
 function findHeadings(top: string): { columns: Columns; delimiter: string; headingRow: number } {
   const candidates = separators.flatMap((delimiter) =>
     Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: TOP.rows }).data.flatMap(
       (row, index) => {
-        const columns = columnsOf(row);
+        const holdsDate = row.some((cell) => /^\d+[-./]\d+[-./]\d/.test(cell));
+        const columns = holdsDate ? null : columnsOf(row);
         return columns ? { columns, delimiter, headingRow: index + 1 } : [];
       },
     ),

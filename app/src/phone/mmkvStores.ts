@@ -5,6 +5,24 @@ import type { KeyValueStore, Stores } from '../core/ports/Stores';
 /** MMKV takes its key as text and reads 32 characters of it, which in base64 hold 24 bytes. */
 const KEY_BYTES = 24;
 
+const PAGE_BYTES = 16_384;
+
+/**
+ * MMKV's own trim skips a file of one page, and otherwise leaves old bytes in up to as much free space
+ * as it has data. Filling that space is the only way to cover them.
+ */
+function scrub(mmkv: MMKV): void {
+  mmkv.trim();
+  try {
+    mmkv.set('filler', new ArrayBuffer(mmkv.byteSize + PAGE_BYTES));
+  } catch {
+    // A full phone must still be able to delete. The next deletion covers this one too.
+    return;
+  }
+  mmkv.remove('filler');
+  mmkv.trim();
+}
+
 export function mmkvStores(): Stores {
   const opened = new Map<string, MMKV>();
 
@@ -19,7 +37,7 @@ export function mmkvStores(): Stores {
       set: (key, value) => mmkv.set(key, value),
       remove: (key) => void mmkv.remove(key),
       keys: () => mmkv.getAllKeys(),
-      trim: () => mmkv.trim(),
+      trim: () => scrub(mmkv),
     };
   }
 

@@ -44,11 +44,14 @@ export class DraftStore {
     }
   }
 
-  /** Trims, since the file holds every version of what was typed. */
-  remove(ids: string[]): void {
-    if (ids.length === 0) return;
-    for (const id of ids) this.store.remove(PREFIX + id);
+  remove(id: string): void {
+    this.store.remove(PREFIX + id);
+    this.byId.delete(id);
+  }
+
+  /** Also trims, since the file holds every version of what was typed. That is too slow for each Save. */
+  erase(id: string): void {
+    this.remove(id);
     this.store.trim();
-    for (const id of ids) this.byId.delete(id);
   }
 }

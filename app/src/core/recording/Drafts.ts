@@ -20,7 +20,7 @@ export class Drafts {
   private readonly stranded = observable.map<string, Footage>({}, { deep: false });
 
   constructor(private readonly context: SessionContext) {
-    const { store, ports, signal } = context;
+    const { diary, store, ports, signal } = context;
     this.stored = new DraftStore(store);
     this.cameraCache = new CameraCache(ports);
     makeObservable(this, { all: computed });
@@ -29,7 +29,8 @@ export class Drafts {
     // Should this or the recovery fail, the next launch repeats it.
     reaction(
       () => this.stored.all.map(({ id }) => id).filter((id) => this.isSettled(id)),
-      (ids) => this.stored.remove(ids),
+      (ids) =>
+        ids.forEach((id) => (diary.entry(id) ? this.stored.remove(id) : this.stored.erase(id))),
       { signal, fireImmediately: true, onError: () => {} },
     );
     this.recover(this.stored.all).catch(() => {});
@@ -106,7 +107,7 @@ export class Drafts {
     await this.moveStranded(id);
     const draft = this.get(id);
     if (!draft) return;
-    this.stored.remove([id]);
+    this.stored.erase(id);
     await this.context.clipFiles.removeThumbnail(draft);
     await this.context.clipFiles.removeVideo(draft);
   }
@@ -132,7 +133,7 @@ export class Drafts {
     for (const { id, container } of fromLastRun) {
       if (this.get(id) || (await this.collect(id, null))) continue;
       const neverHadVideo = container === undefined;
-      if (neverHadVideo) this.stored.remove([id]);
+      if (neverHadVideo) this.stored.remove(id);
     }
   }
 

@@ -1,3 +1,4 @@
+import { EMAIL, PASSWORD } from './support/Phone';
 import { expect, test } from './support/test';
 
 test.use({ viewport: { width: 1280, height: 900 } });
@@ -45,4 +46,15 @@ test('the stand-ins keep a last-moment change, and work after a hard reload and 
   await phone.launch();
   await expect(phone.entries).toHaveAccessibleName(/^Last moment/);
   expect(await length()).toBeCloseTo(7, 0);
+});
+
+test('losing the network fails a request that is under way', async ({ phone, page }) => {
+  await page.route('**/sign-in', () => {});
+  await phone.launch();
+  await phone.field('Email').fill(EMAIL);
+  await phone.field('Password').fill(PASSWORD);
+  await Promise.all([page.waitForRequest('**/sign-in'), phone.tap('Sign in')]);
+
+  await page.getByRole('radio', { name: 'None' }).check();
+  await expect(phone.text("Can't reach sign-in, try again")).toBeVisible();
 });

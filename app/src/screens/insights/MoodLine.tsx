@@ -56,26 +56,23 @@ export function MoodLine({ series, height = 128, onOpen }: Props): ReactNode {
             interpolateMissingValues={false}
             extrapolateMissingValues={false}
             width={width - FACES_WIDTH}
-            height={height}
             spacing={step}
             initialSpacing={step / 2}
-            // With no value at all, the chart would draw a line along zero.
-            color={points.length > 0 ? theme.accent : 'transparent'}
+            color={theme.accent}
             thickness={2}
             dataPointsColor={theme.accent}
             dataPointsRadius={roomy ? 5 : Math.min(3.5, Math.max(2, step / 2))}
-            yAxisOffset={1}
-            maxValue={STEPS}
-            noOfSections={STEPS}
-            noOfSectionsBelowXAxis={0}
+            // The chart halves a dot on its lowest line, so it goes down to a zero that is cropped.
+            height={height + height / STEPS}
+            maxValue={moods.length}
+            noOfSections={moods.length}
             yAxisExtraHeight={FIGURE_HEIGHT}
             yAxisLabelWidth={FACES_WIDTH}
-            yAxisLabelTexts={moods.map((mood) => moodEmoji[mood])}
+            yAxisLabelTexts={['', ...moods.map((mood) => moodEmoji[mood])]}
             yAxisTextStyle={{ width: FACES_WIDTH, fontSize: 15, color: theme.text }}
             allowFontScaling={false}
             rulesType="solid"
             rulesColor={theme.line}
-            xAxisColor={theme.line}
           />
         </Drawing>
         {roomy &&

@@ -1,16 +1,12 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, run } from 'graphile-worker';
+import { Logger, run, type Runner } from 'graphile-worker';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Database } from './db/Database';
 
 export type JobName = 'purgeAccounts' | 'runErasures' | 'sweepFiles' | 'forgetAttempts';
-
-/** Left to itself, the runner stops for good when the database goes away in the middle of a job. */
-const replaceLostWorkers: GraphileConfig.Plugin = {
-  name: 'replaceLostWorkers',
-  worker: { middleware: { poolWorkerPrematureExit: (_, event) => event.replaceWithNewWorker() } },
-};
 
 /** Asks for a run as soon as the transaction commits. */
 export async function enqueue(db: Database, name: JobName): Promise<void> {
@@ -27,19 +23,38 @@ export async function startJobs(
   jobs: Record<JobName, () => Promise<void>>,
 ): Promise<() => Promise<void>> {
   const names = Object.keys(jobs);
-  const runner = await run({
-    pgPool: pool,
-    taskList: jobs,
-    crontab: names.map((name) => `*/5 * * * * ${name} ?jobKey=${name}`).join('\n'),
-    concurrency: 2,
-    pollInterval: 10_000,
-    noHandleSignals: true,
-    preset: { plugins: [replaceLostWorkers] },
-    // Its own messages quote errors, which can name a file.
-    logger: new Logger(() => (level: string, _message, details) => {
-      if (level === 'error') log.error({ err: details?.error }, 'background work failed');
-    }),
-  });
-  for (const name of names) await runner.addJob(name, {}, { jobKey: name });
-  return () => runner.stop();
+  const report = (err: unknown): undefined => void log.error({ err }, 'background work failed');
+  const start = () =>
+    run({
+      pgPool: pool,
+      taskList: jobs,
+      crontab: names.map((name) => `*/5 * * * * ${name} ?jobKey=${name}`).join('\n'),
+      concurrency: 2,
+      pollInterval: 10_000,
+      noHandleSignals: true,
+      // If it cannot record how a job ended, this stops only the runner rather than the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      // Its own messages quote errors, which can name a file.
+      logger: new Logger(() => (level: string, _message, details) => {
+        if (level === 'error') report(details?.error ?? details?.fatalError);
+      }),
+    });
+
+  const stopping = new AbortController();
+  const stopRequested = once(stopping.signal, 'abort');
+
+  async function keepRunning(runner: Runner | undefined): Promise<void> {
+    await Promise.race([stopRequested, runner?.promise]);
+    await runner?.stop().catch(() => {});
+    await Promise.race([stopRequested, sleep(2000, undefined, { ref: false })]);
+    if (!stopping.signal.aborted) return keepRunning(await start().catch(report));
+  }
+
+  const first = await start();
+  for (const name of names) await first.addJob(name, {}, { jobKey: name });
+  const running = keepRunning(first);
+  return () => {
+    stopping.abort();
+    return running;
+  };
 }

@@ -142,6 +142,17 @@ it('is healthy but not ready while its storage or its database is away, and then
   await suite.runJob('sweepFiles');
 });
 
+it('goes on running jobs after the database failed at the end of one', async () => {
+  const { sql, logs } = suite.server;
+  await sql(`
+    create function fail() returns trigger language plpgsql as 'begin raise disk_full; end';
+    create trigger fail before delete on graphile_worker._private_jobs execute function fail();
+    select graphile_worker.add_job('sweepFiles')`);
+  await eventually(() => expect(logs.join()).toContain('"message":"53100"'));
+  await sql('drop function fail cascade');
+  await suite.runJob('sweepFiles');
+});
+
 it('refuses an oversized JSON body', async () => {
   const json = { refreshToken: 'x'.repeat(16_000) };
   expect((await call(suite.server.url, 'POST', accountRoutes.refresh, { json })).code).toBe(

@@ -38,8 +38,9 @@ async function soak(name: string, storage: TestStorage, replicaCount: number) {
   let stormy = true;
 
   async function killOne() {
-    await replicas.shift()!.stop('SIGKILL');
+    const exitCode = await replicas.shift()!.stop('SIGKILL');
     replicas.push(await spawnServer(site.settings));
+    assert.equal(exitCode, null, 'A server had crashed by itself');
   }
 
   async function storm() {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ReadableStream } from 'node:stream/web';
 import { mediaRoutes, type ErrorCode } from '@diary/protocol';
-import { Server, TUS_RESUMABLE, type Locker } from '@tus/server';
+import { ERRORS, Server, TUS_RESUMABLE, type Locker } from '@tus/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../http/App';
@@ -44,8 +44,7 @@ export function serveUploads(app: App, uploads: Uploads, locker: Locker, maxSize
       disableTerminationForFinishedUploads: true,
       // A request that is asked to stop has stalled, so there is little to wait for.
       lockDrainTimeout: 10,
-      onResponseError: (_, error) =>
-        error instanceof Error && !('status_code' in error) ? Promise.reject(error) : undefined,
+      onResponseError: (_, error) => rethrowUnlessClientsFault(error),
     });
     const { ok, status, headers } = await tus.handleWeb(
       webRequest(request, upload ? upload.id : ''),
@@ -68,6 +67,12 @@ export function serveUploads(app: App, uploads: Uploads, locker: Locker, maxSize
       handler,
     });
   }
+}
+
+function rethrowUnlessClientsFault(error: Error | { status_code: number }): undefined {
+  // It lost its lock before it could write, and is worth repeating.
+  if (error === ERRORS.ABORTED) throw new Refusal('unavailable');
+  if (!('status_code' in error)) throw error;
 }
 
 /** Of a part that was not interrupted. It was too small for S3, and its sender would loop for ever. */

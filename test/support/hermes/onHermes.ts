@@ -15,7 +15,7 @@ const hermes = join(
 /** Why the VM cannot be used on this computer, if it cannot. */
 export const noHermes =
   spawnSync(hermes, ['-version']).status === 0
-    ? null
+    ? ''
     : `hermes-engine-cli has no program that runs on ${process.platform} ${process.arch}`;
 
 /** The syntax that this VM lacks. The rest is left as it is written. */

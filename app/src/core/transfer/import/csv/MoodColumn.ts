@@ -28,7 +28,7 @@ export interface WrittenMood {
 }
 
 /** Five equal steps along the scale. Undefined for a number that is not on it. */
-export function moodOnScale(number: number, { worst, best }: Scale): Mood | undefined {
+function moodOnScale(number: number, { worst, best }: Scale): Mood | undefined {
   const share = (number - worst) / (best - worst);
   return share >= 0 && share <= 1 ? moods[Math.round(4 * share)] : undefined;
 }

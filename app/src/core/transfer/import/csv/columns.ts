@@ -29,7 +29,7 @@ const headings = {
   ],
 };
 
-export type Field = keyof typeof headings;
+type Field = keyof typeof headings;
 
 /** Columns that only say again what another does. */
 const repeats = /^(date|day|weekday|day of (the )?week|month|year|mood word)$/;

@@ -1,5 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import type { Append, Files, Folder } from '../../core/ports/Files';
 import { localFile } from './localFile';
 
@@ -10,8 +10,8 @@ export function phoneFiles(): Files {
   [unfinished, new Directory(Paths.cache, 'ImageManipulator')].forEach(sweep);
 
   const folder = (directory: Directory): Folder => ({
-    // `list` would make a native object for each of thousands of files.
-    names: async () => directory.info().files ?? [],
+    // Both `list` and `info` would hold up the launch with work on each of thousands of files.
+    names: async () => (directory.exists ? readDirectoryAsync(directory.uri) : []),
     uri: (name) => new File(directory, name).uri,
     open: async (name) => localFile(new File(directory, name)),
     async write(name, fill) {

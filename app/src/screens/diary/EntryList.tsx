@@ -54,7 +54,7 @@ export const EntryList = observer(function EntryList() {
       getItemType={typeOf}
       renderItem={renderRow}
       recycleItems
-      estimatedItemSize={120}
+      estimatedItemSize={88}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}

@@ -104,9 +104,11 @@ export function MoodLine({ series, height = 128, onOpen }: Props): ReactNode {
       <Measured height={FIGURE_HEIGHT + height + FOOT}>{draw}</Measured>
       <View style={{ paddingLeft: FACES_WIDTH }}>
         <TimeAxis series={series} />
-        {unit !== 'day' && (
+        {(points.length === 0 || unit !== 'day') && (
           <Text centered variant="caption" tone="muted">
-            {`Each point is a ${unit}’s average`}
+            {points.length === 0
+              ? 'No entries on these dates'
+              : `Each point is a ${unit}’s average`}
           </Text>
         )}
       </View>

@@ -21,9 +21,9 @@ export class Core {
     const surroundings = { ports, device: this.device, notices: this.notices };
     const vault = new Vault(ports);
     const diary = new OpenDiary(surroundings);
-    this.lock = new Lock(ports, vault.appLock, diary);
+    this.lock = new Lock(ports, vault, diary);
     this.account = new Account(surroundings, vault, diary, this.lock);
-    this.waysBack = new WaysBack(ports, vault.spareKeys, this.account, this.lock);
+    this.waysBack = new WaysBack(ports, vault, this.account, this.lock);
   }
 
   /** The diary that the screens may show, once any lock is passed. */

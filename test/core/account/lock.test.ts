@@ -116,6 +116,25 @@ describe('on a phone whose passcode was removed', () => {
     expect(lock.locked).toBe(false);
   });
 
+  it('a new passcode opens nothing until the password has been entered', async () => {
+    const { ports, relaunch } = await phoneWithLock();
+    ports.unlock.result = 'unavailable';
+    await (await relaunch()).lock.unlock();
+
+    ports.unlock.result = 'passed';
+    const { lock, waysBack } = await relaunch();
+    await lock.unlock();
+    expect(lock).toMatchObject({ locked: true, needsPassword: true });
+    await expect(waysBack.resetPassword(EMAIL, 'lantern orchard tide', null)).rejects.toThrow(
+      'no-passcode',
+    );
+
+    await lock.enterPassword(PASSWORD);
+    const later = await relaunch();
+    await later.lock.unlock();
+    expect(later.lock.locked).toBe(false);
+  });
+
   it('a confirmation waits for the password, or for Cancel', async () => {
     const { ports, lock } = await phoneWithLock();
     ports.unlock.result = 'unavailable';
@@ -129,4 +148,15 @@ describe('on a phone whose passcode was removed', () => {
     await lock.enterPassword(PASSWORD);
     expect(await answered).toBe(true);
   });
+});
+
+it('stays on through a launch at which the keychain could not be read', async () => {
+  const { ports, relaunch } = await phoneWithLock();
+  const { get } = ports.keychain;
+  ports.keychain.get = () => Promise.reject(new Error('Locked'));
+  const { account, lock } = await relaunch();
+  await ports.clock.advance(0);
+  ports.keychain.get = get;
+  await account.signIn(EMAIL, PASSWORD);
+  expect(lock.enabled).toBe(true);
 });

@@ -93,6 +93,11 @@ export class Account {
     });
   }
 
+  /** It holds the lock's setting and the chosen server, so no diary opens without another try. */
+  async retryKeychain(): Promise<void> {
+    if (this.keychainUnreadable && !this.diary.owner) await this.start();
+  }
+
   async setAddress(typed: string): Promise<void> {
     const address = this.surroundings.ports.backend.acceptAddress(typed);
     if (!address) throw new AccountError('bad-address');
@@ -161,11 +166,13 @@ export class Account {
   ) {
     const { notices, ports } = this.surroundings;
     const { backend, crypto, deviceInfo, unlock } = ports;
+    await this.retryKeychain();
     const { address } = this;
     if (!address) throw new AccountError('bad-address');
     const applicant = { email, password, deviceName: deviceInfo.model };
     const { root, isNew, ...grant } = await admit(backend.connect(address).auth, applicant);
     const hasPasscode = await unlock.available().catch(() => false);
+    await this.vault.unlock.trustAgain();
     const previous = this.signedIn;
     await previous?.end(() => this.vault.farewells.add(previous.record));
     this.diary.close();
@@ -193,7 +200,9 @@ export class Account {
   }
 
   private catchUp() {
-    if (this.keychainUnreadable && !this.diary.owner) void this.start();
+    void this.retryKeychain();
+    // Asking is how a removed passcode gets noticed.
+    this.vault.unlock.available().catch(() => {});
     if (!this.surroundings.device.online) return;
     this.vault.farewells.deliverAll();
     void this.refreshStatus();

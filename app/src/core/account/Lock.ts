@@ -1,8 +1,9 @@
 import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import type { Ports } from '../ports/Ports';
 import type { Presence } from '../ports/Signals';
-import type { KeychainValue } from './KeychainValue';
+import type { Unlock } from '../ports/Unlock';
 import type { OpenDiary } from './OpenDiary';
+import type { Vault } from './Vault';
 
 const GRACE_MS = 2 * 60_000;
 /** The network corrects a phone's clock by less than this. */
@@ -32,7 +33,7 @@ export class Lock {
 
   constructor(
     private readonly ports: Pick<Ports, 'clock' | 'presence' | 'unlock'>,
-    private readonly setting: KeychainValue<boolean>,
+    private readonly vault: Pick<Vault, 'appLock' | 'unlock'>,
     private readonly diary: OpenDiary,
   ) {
     makeObservable(this, {
@@ -47,7 +48,7 @@ export class Lock {
   }
 
   get enabled(): boolean {
-    return this.setting.value === true;
+    return this.vault.appLock.value === true;
   }
 
   get locked(): boolean {
@@ -57,12 +58,12 @@ export class Lock {
   /** Turning it on needs a passcode on the phone; turning it off also takes the account password. */
   async setEnabled(enabled: boolean): Promise<'done' | 'refused' | 'unavailable'> {
     if (enabled) {
-      const result = await this.prompt('Turn on the app lock');
+      const result = await this.prompt('Turn on the app lock', this.ports.unlock);
       if (result !== 'passed') return result;
     } else if (!(await this.confirm('Turn off the app lock'))) {
       return 'refused';
     }
-    await this.setting.set(enabled);
+    await this.vault.appLock.set(enabled);
     return 'done';
   }
 
@@ -82,6 +83,7 @@ export class Lock {
   /** Unlocks, and answers any question. Rejects a wrong password. */
   async enterPassword(password: string): Promise<void> {
     await this.diary.requirePassword(password);
+    await this.vault.unlock.trustAgain();
     this.question?.answer(true);
     this.dismiss();
     this.release();
@@ -99,8 +101,8 @@ export class Lock {
     this.leftAt &&= this.now();
   }
 
-  private async prompt(reason: string) {
-    const result = await this.ports.unlock.prompt(reason).catch(() => 'refused' as const);
+  private async prompt(reason: string, unlock: Unlock = this.vault.unlock) {
+    const result = await unlock.prompt(reason).catch(() => 'refused' as const);
     runInAction(() => (this.needsPassword = result === 'unavailable'));
     if (result === 'passed') this.release();
     return result;

@@ -43,6 +43,7 @@ export class SpareKeys {
   }
 
   discard(root: Uint8Array): Promise<void> {
+    this.lastKept = null;
     return this.folder.remove(nameOf(root));
   }
 

@@ -6,6 +6,7 @@ import { KeychainValue } from './KeychainValue';
 import type { SignIn } from './SignIn';
 import { signInRecord, type SignInRecord } from './signInRecord';
 import { SpareKeys } from './SpareKeys';
+import { TrustedUnlock } from './TrustedUnlock';
 
 const INSTALLED = 'installed';
 
@@ -16,6 +17,7 @@ export class Vault {
   readonly address: KeychainValue<string>;
   /** Beside the root key, so that whatever loses the setting also closes the diary. */
   readonly appLock: KeychainValue<boolean>;
+  readonly unlock: TrustedUnlock;
   readonly farewells: Farewells;
   readonly spareKeys: SpareKeys;
   holdsDiaries = false;
@@ -24,6 +26,11 @@ export class Vault {
     this.signIn = new KeychainValue(ports.keychain, 'sign-in', signInRecord);
     this.address = new KeychainValue(ports.keychain, 'server-address', z.string());
     this.appLock = new KeychainValue(ports.keychain, 'app-lock', z.boolean());
+    this.unlock = new TrustedUnlock(
+      ports.unlock,
+      new KeychainValue(ports.keychain, 'passcode-removed', z.boolean()),
+      () => Boolean(this.appLock.value || this.signIn.value?.phoneSlot),
+    );
     this.farewells = new Farewells(ports);
     this.spareKeys = new SpareKeys(ports);
     makeObservable(this, { holdsDiaries: observableRef });
@@ -32,8 +39,10 @@ export class Vault {
   /** Rejects, having changed nothing, when the keychain cannot be read. */
   async load(): Promise<void> {
     const freshInstall = await this.isFreshInstall();
-    const { signIn, address, appLock, farewells } = this;
-    await Promise.all([signIn, address, appLock, farewells].map((value) => value.load()));
+    const { signIn, address, appLock, unlock, farewells } = this;
+    await Promise.all(
+      [signIn, address, appLock, unlock.doubted, farewells].map((value) => value.load()),
+    );
     // An iPhone's keychain outlives the app, and someone who removed it expects to be signed out.
     if (freshInstall && (signIn.value || address.value || appLock.value)) {
       await this.forgetSignIn(signIn.value);

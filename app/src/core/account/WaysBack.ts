@@ -6,15 +6,16 @@ import type { Keys } from './Keyholder';
 import type { Lock } from './Lock';
 import { readRecoveryCode } from './recoveryCode';
 import type { SignIn } from './SignIn';
-import type { FoundDiary, SpareKeys } from './SpareKeys';
+import type { FoundDiary } from './SpareKeys';
+import type { Vault } from './Vault';
 
 const nobody: Bearer = { token: () => '', renew: async () => null };
 
 /** The ways into a diary whose password has been forgotten, or whose server has gone. */
 export class WaysBack {
   constructor(
-    private readonly ports: Pick<Ports, 'backend' | 'unlock'>,
-    private readonly spareKeys: SpareKeys,
+    private readonly ports: Pick<Ports, 'backend'>,
+    private readonly vault: Pick<Vault, 'spareKeys' | 'unlock'>,
     private readonly account: Account,
     private readonly lock: Lock,
   ) {}
@@ -38,13 +39,14 @@ export class WaysBack {
 
   /** The diaries on this phone that the password opens, newest first. */
   async findDiaries(email: string, password: string): Promise<[FoundDiary, ...FoundDiary[]]> {
-    const [newest, ...older] = await this.spareKeys.find(email, password);
+    const [newest, ...older] = await this.vault.spareKeys.find(email, password);
     if (!newest) throw new AccountError('no-diary-here');
     return [newest, ...older];
   }
 
   /** Opens a diary without its server, until the app is closed. */
   async visit({ address, email, userId, root, wrappedRoot }: Keys): Promise<void> {
+    await this.account.retryKeychain();
     const server = this.ports.backend.connect(address);
     this.account.diary.close();
     this.lock.release();
@@ -67,7 +69,7 @@ export class WaysBack {
 
   private async unlockSlot(reason: string) {
     const holder = this.slotHolder;
-    const result = await this.ports.unlock.prompt(reason);
+    const result = await this.vault.unlock.prompt(reason);
     if (result === 'unavailable') throw new AccountError('no-passcode');
     if (result === 'refused' || !holder?.phoneSecret) throw new AccountError('unlock-refused');
     return { holder, secret: holder.phoneSecret };

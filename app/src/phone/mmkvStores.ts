@@ -42,7 +42,10 @@ export function mmkvStores(): Stores {
   }
 
   return {
-    plain: open({ id: 'settings' }),
+    // Opened when it is used, where a failure is caught, so that it cannot stop the app from starting.
+    get plain() {
+      return open({ id: 'settings' });
+    },
     openEncrypted: async (id, key) =>
       open({
         id,

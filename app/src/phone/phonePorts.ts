@@ -1,7 +1,6 @@
 import { fromByteArray } from 'react-native-quick-base64';
 import TcpSockets from 'react-native-tcp-socket';
 import type { Ports } from '../core/ports/Ports';
-import { systemClock } from '../core/systemClock';
 import { crypto } from './crypto';
 import { phoneDocuments } from './files/phoneDocuments';
 import { phoneFiles } from './files/phoneFiles';
@@ -10,7 +9,8 @@ import { localNotifications } from './localNotifications';
 import { mmkvStores } from './mmkvStores';
 import { presence } from './presence';
 import { loopbackStreams } from './streams/loopbackStreams';
-import { clipboard, links, phoneDisplay, readDeviceInfo } from './system';
+import { clipboard, links, phoneDisplay, readDeviceInfo, readZone } from './system';
+import { travellingClock } from './travellingClock';
 import { unlock } from './unlock';
 import { camera } from './video/camera';
 import { videoTools } from './video/videoTools';
@@ -23,7 +23,7 @@ export function phonePorts(): Omit<Ports, 'backend'> {
   return {
     camera,
     clipboard,
-    clock: systemClock,
+    clock: travellingClock(readZone, presence),
     crypto,
     deviceInfo: readDeviceInfo(),
     display: phoneDisplay(),

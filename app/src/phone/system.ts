@@ -26,6 +26,8 @@ export function phoneDisplay(): Display {
   };
 }
 
+export const readZone = (): string | null => getCalendars()[0].timeZone;
+
 export function readDeviceInfo(): DeviceInfo {
   const [{ languageTag, regionCode }] = getLocales();
   const [{ uses24hourClock }] = getCalendars();

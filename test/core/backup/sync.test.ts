@@ -164,3 +164,18 @@ test('what a restored server lost is uploaded again, and an empty server deletes
   expect([...phone.account.server.files.keys()].sort()).toEqual(paths);
   expect(phone.uploadState(clip)).toBe('uploaded');
 });
+
+test('records that rotted on the server are replaced once the user asks, and uploads go on', async () => {
+  const phone = await TestPhone.open();
+  phone.checkIn();
+  await phone.settle();
+  phone.account.server.files.get(metaPath(phone.account.userId))!.bytes[300]++;
+  const clip = await phone.saveClip();
+  await phone.ports.clock.advance(200_000);
+  expect([phone.backup.problem, phone.uploadState(clip)]).toEqual(['unreadable', 'failed']);
+
+  await phone.backup.replaceDamagedRecords();
+  await phone.settle();
+  expect(phone.uploadState(clip)).toBe('uploaded');
+  expect((await TestPhone.open(phone.account)).diary.entries).toHaveLength(2);
+});

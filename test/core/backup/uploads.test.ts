@@ -153,3 +153,15 @@ test.each([
   await phone.ports.clock.advance(600_000);
   expect(phone.account.server.files.has(videoPath(phone.account.userId, id))).toBe(false);
 });
+
+test('a clip that failed during an outage resumes when the user comes back to the app', async () => {
+  const phone = await TestPhone.open();
+  phone.account.server.refusesAll = 'unavailable';
+  const clip = await phone.saveClip();
+  await phone.ports.clock.advance(200_000);
+  phone.account.server.refusesAll = null;
+  phone.ports.presence.set('background');
+  phone.ports.presence.set('active');
+  await phone.settle();
+  expect(phone.uploadState(clip)).toBe('uploaded');
+});

@@ -36,8 +36,8 @@ export class Backup {
 
   constructor(private readonly context: BackupContext) {
     const { owner, store, diary, device, signal } = context;
-    if (owner.isNew) store.set(RESTORED, '1');
-    this.restored = store.get(RESTORED) !== undefined;
+    if (owner.isNew) this.noteTime(RESTORED);
+    this.restored = owner.isNew || store.get(RESTORED) !== undefined;
     this.syncedAt = Number(store.get(SYNCED_AT)) || null;
     makeObservable(this, {
       restored: observableRef,
@@ -94,6 +94,13 @@ export class Backup {
     if (this.reachable && !this.context.signal.aborted) this.syncNow().catch(() => {});
   }
 
+  /** The one way past records that are `unreadable`, and only ever the user's own choice. */
+  async replaceDamagedRecords(): Promise<void> {
+    await this.sync.removeUnreadable();
+    await this.syncNow();
+    this.uploads.retryFailed();
+  }
+
   /** Reads the records back whole, and compares the files without waiting for the daily turn. */
   private checkRecords(): Promise<void> {
     this.sync.readAfreshNextRound();
@@ -101,14 +108,14 @@ export class Backup {
   }
 
   private async round(): Promise<void> {
-    const { diary, store, ports } = this.context;
+    const { diary, ports } = this.context;
     const deletedBefore = this.removals.pending();
     try {
       await diary.replica.loading;
       // In case the store lost one before it was synced, and the backup would bring the clip back.
       diary.replica.add({ deleted: deletedBefore });
       await this.sync.run();
-      store.set(SYNCED_AT, String(ports.clock.now()));
+      this.noteTime(SYNCED_AT);
     } catch (error) {
       runInAction(() => (this.problem = problemOf(error)));
       this.retryLater();
@@ -135,13 +142,21 @@ export class Backup {
     const leftOver = await compareWithServer(this.context);
     for (const id of leftOver) this.removals.add(id);
     if (leftOver.length > 0) this.syncAfter(0);
-    this.context.store.set(COMPARED_AT, String(this.context.ports.clock.now()));
+    this.noteTime(COMPARED_AT);
   }
 
   private markRestored(): void {
     if (this.restored) return;
-    this.context.store.set(RESTORED, '1');
+    this.noteTime(RESTORED);
     runInAction(() => (this.restored = true));
+  }
+
+  private noteTime(key: string): void {
+    try {
+      this.context.store.set(key, String(this.context.ports.clock.now()));
+    } catch {
+      // It only saves work later, and a full phone needs its backup in order to free up space.
+    }
   }
 
   private retryLater(): void {

@@ -3,7 +3,9 @@ import { observable, runInAction } from 'mobx';
 import type { Clip } from '../diary/records';
 import { copy } from '../media/copy';
 import type { ByteSource } from '../ports/ByteSource';
+import type { Append } from '../ports/Files';
 import type { BackupContext } from './BackupContext';
+import { faultOf } from './problems';
 
 /** Brings videos and thumbnails from the backup. Failures are for `problemOf`. */
 export class Downloads {
@@ -25,6 +27,31 @@ export class Downloads {
   /** The video's bytes from the backup, without keeping them. */
   openRemote(clip: Clip, signal: AbortSignal): Promise<ByteSource> {
     return this.context.media.open(videoPath(this.context.owner.userId, clip.id), signal);
+  }
+
+  /** Reads it to the last byte and gives its size. Noting a fault is what has it uploaded again. */
+  async readThrough(
+    clip: Clip,
+    append: Append,
+    signal: AbortSignal,
+    report: (fraction: number) => void,
+  ): Promise<number> {
+    const { diary } = this.context;
+    const before = diary.clip(clip.id);
+    const note = (remote: Clip['remote']): void => {
+      if (before?.remote && diary.clip(clip.id) === before)
+        diary.replica.edit('entries', clip.id, { remote });
+    };
+    try {
+      const source = await this.openRemote(clip, signal);
+      await copy(source, append, { signal, onProgress: (read, total) => report(read / total) });
+      note('stored');
+      return source.size;
+    } catch (error) {
+      const fault = faultOf(error);
+      if (fault) note(fault);
+      throw error;
+    }
   }
 
   /** How much of it has arrived, or null when it is not being downloaded. */
@@ -64,10 +91,9 @@ export class Downloads {
       void runInAction(() => this.fractions.set(clip.id, fraction));
     try {
       report(0);
-      const source = await this.openRemote(clip, signal);
-      await clipFiles.writeVideo(clip, (append) =>
-        copy(source, append, { signal, onProgress: (copied, total) => report(copied / total) }),
-      );
+      await clipFiles.writeVideo(clip, async (append) => {
+        await this.readThrough(clip, append, signal, report);
+      });
     } finally {
       runInAction(() => this.fractions.delete(clip.id));
     }

@@ -49,6 +49,17 @@ export class Sync {
     this.trustsEtags = false;
   }
 
+  /** Each phone's next round then puts back what it holds. */
+  async removeUnreadable(): Promise<void> {
+    const { media, owner, signal } = this.context;
+    for (const path of [recentMetaPath(owner.userId), metaPath(owner.userId)]) {
+      await this.pull(path, null).catch((error: unknown) => {
+        if (problemOf(error) !== 'unreadable') throw error;
+        return media.delete(path, signal);
+      });
+    }
+  }
+
   private async round(): Promise<void> {
     const { ledger, context } = this;
     const { replica } = context.diary;

@@ -1,10 +1,9 @@
 import { thumbnailPath } from '@diary/protocol';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import { isClip, type Clip } from '../diary/records';
-import { copy } from '../media/copy';
 import type { BackupContext } from './BackupContext';
 import type { Downloads } from './Downloads';
-import { problemOf, type Problem } from './problems';
+import { faultOf, problemOf, type Problem } from './problems';
 import { uploadThumbnail } from './UploadQueue';
 
 export type Chore = 'check' | 'free';
@@ -15,6 +14,8 @@ export interface Outcome {
   sound: number;
   /** Clips that were not, and will be uploaded again from this phone. */
   repairing: number;
+  /** Clips that no phone has uploaded yet. */
+  notUploaded: number;
   freedBytes: number;
   /** Why it ended early. */
   problem: Problem | null;
@@ -51,13 +52,21 @@ export class Upkeep {
     if (this.running) return;
     const { clipFiles, diary, ports } = this.context;
     const { signal } = (this.job = new AbortController());
-    const outcome: Outcome = { chore, sound: 0, repairing: 0, freedBytes: 0, problem: null };
+    const outcome: Outcome = {
+      chore,
+      sound: 0,
+      repairing: 0,
+      notUploaded: 0,
+      freedBytes: 0,
+      problem: null,
+    };
     const report = (fraction: number): void =>
       void runInAction(() => (this.running = { chore, fraction }));
     const letSleep = ports.display.keepAwake();
     try {
       report(0);
       await this.checkRecords();
+      outcome.notUploaded = this.clips.filter(({ remote }) => !remote).length;
       const clips =
         chore === 'free' ? this.removable.reverse() : this.clips.filter(({ remote }) => remote);
       for (const [index, clip] of clips.entries()) {
@@ -100,32 +109,19 @@ export class Upkeep {
     );
   }
 
-  /** Gives the video's size, or null if it is not whole. Noting that is what has it uploaded again. */
+  /** Gives the video's size, or null if it is not whole. */
   private async readBack(
     clip: Clip,
     signal: AbortSignal,
     report: (fraction: number) => void,
   ): Promise<number | null> {
-    const { diary } = this.context;
-    const before = diary.clip(clip.id);
-    const note = (remote: Clip['remote']): void => {
-      if (diary.clip(clip.id) === before) diary.replica.edit('entries', clip.id, { remote });
-    };
-    try {
-      await this.repairThumbnail(clip, signal);
-      const source = await this.downloads.openRemote(clip, signal);
-      await copy(source, async () => {}, {
-        signal,
-        onProgress: (read, total) => report(read / total),
+    await this.repairThumbnail(clip, signal);
+    return this.downloads
+      .readThrough(clip, async () => {}, signal, report)
+      .catch((error: unknown) => {
+        if (faultOf(error)) return null;
+        throw error;
       });
-      note('stored');
-      return source.size;
-    } catch (error) {
-      const problem = problemOf(error);
-      if (problem !== 'not-found' && problem !== 'unreadable') throw error;
-      note(problem === 'not-found' ? 'missing' : 'damaged');
-      return null;
-    }
   }
 
   private async repairThumbnail(clip: Clip, signal: AbortSignal): Promise<void> {

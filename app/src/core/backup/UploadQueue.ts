@@ -72,6 +72,12 @@ export class UploadQueue {
       (clip) => clip && this.begin(clip),
       { signal, fireImmediately: true },
     );
+    // To its user, coming back to the app is opening it. A full quota would only repeat its toast.
+    reaction(
+      () => device.presence === 'active',
+      (active) => active && this.retryFailed({ except: 'quota-exceeded' }),
+      { signal },
+    );
     signal.addEventListener('abort', () => this.forgetWhere(() => true));
   }
 
@@ -97,8 +103,8 @@ export class UploadQueue {
     this.forget(clip.id);
   }
 
-  retryFailed(): void {
-    this.forgetWhere((_, { status }) => status.state === 'failed');
+  retryFailed({ except }: { except?: Problem } = {}): void {
+    this.forgetWhere((_, { status }) => status.state === 'failed' && status.problem !== except);
   }
 
   private get allowed(): boolean {

@@ -9,6 +9,12 @@ export function problemOf(error: unknown): Problem {
   return error instanceof NewerFormatError ? 'newer-format' : 'phone';
 }
 
+/** What an error says about the file on the server, if it says anything. */
+export function faultOf(error: unknown): 'missing' | 'damaged' | null {
+  const problem = problemOf(error);
+  return problem === 'not-found' ? 'missing' : problem === 'unreadable' ? 'damaged' : null;
+}
+
 export const problemWords: Record<Problem, string> = {
   network: 'The server could not be reached.',
   unavailable: 'The server is not available just now.',

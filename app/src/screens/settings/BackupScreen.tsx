@@ -17,6 +17,7 @@ import { useFormats, useSession } from '../context';
 import { EntryCard } from '../entry/EntryCard';
 import { useRoutes, type ScreenProps } from '../routes';
 import { backupSummary } from './backupSummary';
+import { ReplaceDamaged } from './ReplaceDamaged';
 import { StorageRow } from './StorageRow';
 
 const CLIPS_NAMED = 3;
@@ -56,6 +57,7 @@ export const BackupScreen = observer(function BackupScreen({ navigation }: Scree
       {reachable && (problem || uploads.failedCount > 0) && (
         <Button label="Try again" onPress={tryAgain} />
       )}
+      <ReplaceDamaged />
 
       <ChoreCard
         chore="check"
@@ -139,16 +141,22 @@ const ChoreCard = observer(function ChoreCard({
 });
 
 function outcomeWords(
-  { chore, sound, repairing, freedBytes, problem }: Outcome,
+  { chore, sound, repairing, notUploaded, freedBytes, problem }: Outcome,
   gone: number,
 ): string {
   const sentences = [
     problem && problemWords[problem],
-    chore === 'check' && !problem && repairing + gone === 0 && 'Your backup is sound.',
+    chore === 'check' &&
+      !problem &&
+      repairing + notUploaded + gone === 0 &&
+      'Your backup is sound.',
     chore === 'free'
       ? `Freed ${formatBytes(freedBytes)}.`
       : `${counted(sound, 'clip')} read back whole.`,
     repairing > 0 && `${counted(repairing, 'clip')} needed uploading again from this phone.`,
+    chore === 'check' &&
+      notUploaded > 0 &&
+      `${counted(notUploaded, 'clip has', 'clips have')} not been uploaded yet.`,
     chore === 'check' && gone > 0 && `${counted(gone, 'video')} could not be repaired.`,
   ];
   return sentences.filter(Boolean).join(' ');

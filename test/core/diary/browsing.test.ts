@@ -80,7 +80,7 @@ test('headings follow the sort', () => {
     'L',
     'Free recordings',
     'G',
-    'Check-ins',
+    'Private',
     'T',
   ]);
 });

@@ -2,7 +2,7 @@ import { isWithin, type Day, type DayRange } from '../diary/days';
 import type { Entry, Tag } from '../diary/records';
 import { compareText } from '../diary/text';
 import { dailyMoods } from '../insights/dailyMoods';
-import { entriesWithin } from '../insights/ranges';
+import { entriesWithin, latestPossibleDay } from '../insights/ranges';
 import { overviewOf, type Series } from '../insights/series';
 import { numberings, type Span } from '../insights/units';
 
@@ -27,7 +27,8 @@ export function summaryOf(
   today: Day,
   tagsOf: (entry: Entry) => Tag[],
 ): Summary {
-  const entries = entriesWithin(diary, range).filter((entry) => !entry.private);
+  const to = range.to ?? latestPossibleDay(today);
+  const entries = entriesWithin(diary, { ...range, to }).filter((entry) => !entry.private);
   const days = dailyMoods(entries);
   const known = [range.from, range.to, today, days[0]?.day, days.at(-1)?.day]
     .flatMap((day) => (day && isWithin(day, range) ? day : []))

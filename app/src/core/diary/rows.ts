@@ -43,11 +43,15 @@ export function rowsOf(months: readonly Month[], sort: Sort): Row[] {
   }
 }
 
-const origin = (entry: Entry): string =>
-  exerciseById(entry.exerciseId)?.title ?? (isClip(entry) ? 'Free recordings' : 'Check-ins');
+/** A private entry's exercise is covered, like its title. */
+function origin(entry: Entry): string {
+  if (entry.private) return 'Private';
+  return exerciseById(entry.exerciseId)?.title ?? (isClip(entry) ? 'Free recordings' : 'Check-ins');
+}
 
+/** Exercises come before all of these. */
 const originRank = (entry: Entry): number =>
-  exerciseById(entry.exerciseId) ? 0 : isClip(entry) ? 1 : 2;
+  ['Free recordings', 'Check-ins', 'Private'].indexOf(origin(entry));
 
 const joined = (parts: (Row | Month)[]): Row[] => ([] as Row[]).concat(...parts);
 

@@ -57,6 +57,9 @@ export async function leftoverTakes(): Promise<(Footage & { modifiedAt: number }
   );
 }
 
+export const discardTake = ({ cacheUri }: Footage): Promise<void> =>
+  cache.remove(cacheUri.slice(cacheUri.lastIndexOf('/') + 1));
+
 async function join(take: string) {
   const names = (await pieces.names()).filter((name) => name.startsWith(take)).sort();
   await cache.write(`${take}.mp4`, async (append) => {

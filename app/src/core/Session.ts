@@ -101,6 +101,7 @@ export class Session implements SessionContext {
   /** Removes all that this phone holds of the diary. */
   async erase(): Promise<void> {
     this.dispose();
+    await this.drafts.clearCameraCache();
     await this.ports.files.folder(this.id).erase();
     await this.ports.stores.erase(this.id);
   }

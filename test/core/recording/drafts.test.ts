@@ -155,3 +155,29 @@ describe('the last copy of a recording outlives', () => {
     expect(phone.session.clipFiles.hasVideo({ id })).toBe(true);
   });
 });
+
+test('a recovered video that is saved offline gives way to its real record', async () => {
+  const real = { mood: 1, title: 'Bad night', exerciseId: 'diet-01' } as const;
+  const { id, createdAt } = await phone.saveClip(real);
+  await phone.settle();
+  phone.ports.network.set('none');
+  phone.store.remove('v1/entries/2027-01');
+  await phone.relaunch();
+  drafts().edit(id, { mood: 4, title: 'What is this?' });
+  await drafts().save(id);
+
+  phone.ports.network.set('wifi');
+  await phone.settle();
+  expect(phone.diary.entries).toMatchObject([{ ...real, createdAt }]);
+});
+
+test.each(['discarding it', 'erasing the diary'])(
+  'a take stuck in the cache goes on %s',
+  async (ending) => {
+    phone.session.clipFiles.adoptVideo = () => Promise.reject(new Error('No space'));
+    const { id } = await review();
+    expect(phone.ports.files.disk.size).toBe(1);
+    await (ending === 'discarding it' ? drafts().discard(id) : phone.session.erase());
+    expect(phone.ports.files.disk.size).toBe(0);
+  },
+);

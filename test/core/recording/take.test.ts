@@ -133,6 +133,7 @@ describe('length', () => {
     [300.7, 300],
     [null, 42],
     [0, 42],
+    [0.4, 1],
   ])('a file that reads as %s s, from a take of 42 s, is saved as %i', async (duration, saved) => {
     phone.ports.videoTools.duration = duration;
     const id = await (await startTake(phone)).stopAfter(42_000);

@@ -24,7 +24,10 @@ export type NewEntry = Moment &
   Pick<EntryFields, 'mood'> &
   Partial<EntryFields> &
   Partial<
-    Pick<Entry, 'id' | 'durationSec' | 'container' | 'exerciseId' | 'promptIndex' | 'importId'>
+    Pick<
+      Entry,
+      'id' | 'durationSec' | 'container' | 'exerciseId' | 'promptIndex' | 'importId' | 'stamps'
+    >
   >;
 
 /** The entries, tags and preferences. Every change is stored before it returns, or throws. */
@@ -95,6 +98,7 @@ export class Diary {
       ...(entry.untimed && { untimed: true }),
       ...(entry.container === 'mov' && { container: entry.container }),
       ...(entry.importId !== undefined && { importId: entry.importId }),
+      ...(entry.stamps && { stamps: entry.stamps }),
     });
     this.replica.add({ entries: fresh.map(toRecord) });
   }

@@ -35,6 +35,12 @@ export class CameraCache {
       .find(({ takeId }) => takeId === id);
   }
 
+  async discard(id: string): Promise<void> {
+    for (const file of await this.leftovers()) {
+      if (file.takeId === id) await this.ports.camera.discard(file);
+    }
+  }
+
   private async leftovers() {
     const files = await this.ports.camera.leftovers();
     const { latestTake = null, earlier = {} } =

@@ -18,6 +18,8 @@ export interface Draft {
   readonly form: Form;
   /** Absent until its video has been found. */
   readonly container?: Container;
+  /** Its video was found with no draft and no record. */
+  readonly recovered?: true;
   /** Unrounded, and null while unknown. */
   readonly durationSec: number | null;
 }

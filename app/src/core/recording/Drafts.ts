@@ -9,6 +9,13 @@ import { clipLength } from './clipLength';
 import type { Draft, Subject } from './Draft';
 import { DraftStore } from './DraftStore';
 
+/** A recovered video's real record may yet come back from the backup, and must then win these fields. */
+const guesswork = Object.fromEntries(
+  ['createdAt', 'day', 'utcOffsetMin', 'mood', 'title', 'exerciseId', 'promptIndex'].map(
+    (field) => [field, -1],
+  ),
+);
+
 /**
  * Recordings between the camera and the diary. Only `discard` removes a video: whatever else fails,
  * the next launch finds the file and offers it.
@@ -97,19 +104,25 @@ export class Drafts {
     if (!fields) return;
     const { moment, subject, container } = draft;
     const durationSec = clipLength(draft.durationSec);
-    diary.add({ id, ...moment, ...subject, ...fields, container, durationSec });
+    const stamps = draft.recovered && guesswork;
+    diary.add({ id, ...moment, ...subject, ...fields, container, durationSec, stamps });
     if (subject.asMessage) diary.setPreferences({ messageClipId: id });
     notices.info(subject.asMessage ? 'Saved. Your message is waiting in Help now.' : 'Clip saved');
   }
 
   /** The words go first. A video that outlasts them is offered again, without them. */
   async discard(id: string): Promise<void> {
-    await this.moveStranded(id);
+    await this.cameraCache.discard(id);
     const draft = this.get(id);
     if (!draft) return;
     this.stored.erase(id);
     await this.context.clipFiles.removeThumbnail(draft);
     await this.context.clipFiles.removeVideo(draft);
+  }
+
+  /** For when the diary is erased, as the camera's cache is outside its folder. */
+  async clearCameraCache(): Promise<void> {
+    for (const { id } of this.stored.all) await this.cameraCache.discard(id);
   }
 
   private async moveStranded(id: string): Promise<void> {
@@ -126,7 +139,7 @@ export class Drafts {
       if (this.get(video.id)) continue;
       const { modifiedAt } = await clipFiles.openVideo(video);
       this.stored.add({
-        ...(this.stored.get(video.id) ?? this.blank(video.id, modifiedAt)),
+        ...(this.stored.get(video.id) ?? { ...this.blank(video.id, modifiedAt), recovered: true }),
         ...video,
       });
     }

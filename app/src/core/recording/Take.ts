@@ -63,7 +63,7 @@ export class Take {
       // If the camera answers after all, Diary offers the draft.
       handedOver.then((late) => late && drafts.collect(id, late)).catch(() => {});
       notices.problem('The camera stopped before anything was recorded. Please try again.');
-    } else if (isTooShort(await drafts.measure(id, this.elapsedSec))) {
+    } else if (isTooShort(await drafts.measure(id, this.elapsedSec), this.elapsedSec)) {
       await drafts.discard(id);
       notices.info('That clip was shorter than 1 second, so it was not kept.');
     }

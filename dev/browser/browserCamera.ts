@@ -1,6 +1,6 @@
 import type { Camera, CameraPermissions, Permission } from '../../app/src/core/ports/Camera';
 import { generatedPicture, generatedTone, type Facing } from './generatedTracks';
-import { discardTake, leftoverTakes } from './takes';
+import { deleteCachedFile, leftoverTakes } from './takes';
 
 export const browserCamera: Camera = {
   permissions: () => permissions('unasked'),
@@ -16,7 +16,7 @@ export const browserCamera: Camera = {
   },
 
   leftovers: leftoverTakes,
-  discard: discardTake,
+  deleteCachedFile,
 };
 
 /** The webcam and the microphone until `signal` aborts. What the computer lacks is generated. */

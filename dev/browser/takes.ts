@@ -57,7 +57,7 @@ export async function leftoverTakes(): Promise<(Footage & { modifiedAt: number }
   );
 }
 
-export const discardTake = ({ cacheUri }: Footage): Promise<void> =>
+export const deleteCachedFile = ({ cacheUri }: Footage): Promise<void> =>
   cache.remove(cacheUri.slice(cacheUri.lastIndexOf('/') + 1));
 
 async function join(take: string) {

@@ -59,7 +59,7 @@ export function memoryPorts() {
       async leftovers() {
         return this.left.filter(({ cacheUri }) => files.disk.has(cacheUri));
       },
-      discard: async ({ cacheUri }: Footage) => void files.disk.delete(cacheUri),
+      deleteCachedFile: async ({ cacheUri }: Footage) => void files.disk.delete(cacheUri),
     },
     videoTools: {
       duration: 10 as number | null,

@@ -9,8 +9,8 @@ import { localNotifications } from './localNotifications';
 import { mmkvStores } from './mmkvStores';
 import { presence } from './presence';
 import { loopbackStreams } from './streams/loopbackStreams';
-import { clipboard, links, phoneDisplay, readDeviceInfo, readZone } from './system';
-import { travellingClock } from './travellingClock';
+import { clipboard, links, phoneDisplay, readDeviceInfo, getTimeZone } from './system';
+import { createTimeZoneAwareClock } from './timeZoneAwareClock';
 import { unlock } from './unlock';
 import { camera } from './video/camera';
 import { videoTools } from './video/videoTools';
@@ -23,7 +23,7 @@ export function phonePorts(): Omit<Ports, 'backend'> {
   return {
     camera,
     clipboard,
-    clock: travellingClock(readZone, presence),
+    clock: createTimeZoneAwareClock(getTimeZone, presence),
     crypto,
     deviceInfo: readDeviceInfo(),
     display: phoneDisplay(),

@@ -26,7 +26,7 @@ export function phoneDisplay(): Display {
   };
 }
 
-export const readZone = (): string | null => getCalendars()[0].timeZone;
+export const getTimeZone = (): string | null => getCalendars()[0].timeZone;
 
 export function readDeviceInfo(): DeviceInfo {
   const [{ languageTag, regionCode }] = getLocales();

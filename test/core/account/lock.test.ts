@@ -116,23 +116,34 @@ describe('on a phone whose passcode was removed', () => {
     expect(lock.locked).toBe(false);
   });
 
-  it('a new passcode opens nothing until the password has been entered', async () => {
-    const { ports, relaunch } = await phoneWithLock();
-    ports.unlock.result = 'unavailable';
-    await (await relaunch()).lock.unlock();
+  describe('and then replaced', () => {
+    async function launchWithReplacedPasscode() {
+      const { ports, relaunch } = await phoneWithLock();
+      ports.unlock.result = 'unavailable';
+      await (await relaunch()).lock.unlock();
+      ports.unlock.result = 'passed';
+      return { core: await relaunch(), relaunch };
+    }
 
-    ports.unlock.result = 'passed';
-    const { lock, waysBack } = await relaunch();
-    await lock.unlock();
-    expect(lock).toMatchObject({ locked: true, needsPassword: true });
-    await expect(waysBack.resetPassword(EMAIL, 'lantern orchard tide', null)).rejects.toThrow(
-      'no-passcode',
-    );
+    it('the new passcode does not unlock the app', async () => {
+      const { core } = await launchWithReplacedPasscode();
+      await core.lock.unlock();
+      expect(core.lock).toMatchObject({ locked: true, needsPassword: true });
+    });
 
-    await lock.enterPassword(PASSWORD);
-    const later = await relaunch();
-    await later.lock.unlock();
-    expect(later.lock.locked).toBe(false);
+    it('the new passcode cannot reset the password', async () => {
+      const { core } = await launchWithReplacedPasscode();
+      const result = core.waysBack.resetPassword(EMAIL, 'lantern orchard tide', null);
+      await expect(result).rejects.toThrow('no-passcode');
+    });
+
+    it('the new passcode unlocks the app after the password is entered once', async () => {
+      const { core, relaunch } = await launchWithReplacedPasscode();
+      await core.lock.enterPassword(PASSWORD);
+      const { lock } = await relaunch();
+      await lock.unlock();
+      expect(lock.locked).toBe(false);
+    });
   });
 
   it('a confirmation waits for the password, or for Cancel', async () => {
@@ -150,7 +161,7 @@ describe('on a phone whose passcode was removed', () => {
   });
 });
 
-it('stays on through a launch at which the keychain could not be read', async () => {
+it('stays enabled after a keychain read error at launch', async () => {
   const { ports, relaunch } = await phoneWithLock();
   const { get } = ports.keychain;
   ports.keychain.get = () => Promise.reject(new Error('Locked'));

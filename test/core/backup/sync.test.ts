@@ -165,7 +165,7 @@ test('what a restored server lost is uploaded again, and an empty server deletes
   expect(phone.uploadState(clip)).toBe('uploaded');
 });
 
-test('records that rotted on the server are replaced once the user asks, and uploads go on', async () => {
+test('replaceCorruptMetadata restores backup after meta.json is corrupted on the server', async () => {
   const phone = await TestPhone.open();
   phone.checkIn();
   await phone.settle();
@@ -174,7 +174,7 @@ test('records that rotted on the server are replaced once the user asks, and upl
   await phone.ports.clock.advance(200_000);
   expect([phone.backup.problem, phone.uploadState(clip)]).toEqual(['unreadable', 'failed']);
 
-  await phone.backup.replaceDamagedRecords();
+  await phone.backup.replaceCorruptMetadata();
   await phone.settle();
   expect(phone.uploadState(clip)).toBe('uploaded');
   expect((await TestPhone.open(phone.account)).diary.entries).toHaveLength(2);

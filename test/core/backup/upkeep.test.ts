@@ -73,17 +73,18 @@ test('a new phone fetches a thumbnail only when asked, and a damaged download le
   expect([...other.ports.files.disk.keys()]).toEqual([other.session.clipFiles.thumbnailUri(clip)]);
 });
 
-test('damage that one phone meets while downloading is repaired by another', async () => {
+test('a corrupt video detected during a download is re-uploaded by another device', async () => {
   const { phone, clips, rot } = await phoneWithClips(1);
   const other = await TestPhone.open(phone.account);
   rot(clips[0].id);
   await expect(other.backup.downloads.keep(clips[0])).rejects.toThrow();
-  for (const each of [other, phone]) await each.backup.syncNow();
+  await other.backup.syncNow();
+  await phone.backup.syncNow();
   await phone.settle();
   await expect(other.backup.downloads.keep(clips[0])).resolves.toBeUndefined();
 });
 
-test('Free up space works on a phone too full to store anything', async () => {
+test('Free up space succeeds when every store write fails', async () => {
   const { phone } = await phoneWithClips(1);
   phone.store.refusesWrites = true;
   await phone.backup.upkeep.run('free');

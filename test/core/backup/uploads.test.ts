@@ -154,7 +154,7 @@ test.each([
   expect(phone.account.server.files.has(videoPath(phone.account.userId, id))).toBe(false);
 });
 
-test('a clip that failed during an outage resumes when the user comes back to the app', async () => {
+test('a failed upload resumes when the app returns to the foreground', async () => {
   const phone = await TestPhone.open();
   phone.account.server.refusesAll = 'unavailable';
   const clip = await phone.saveClip();

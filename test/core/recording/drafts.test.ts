@@ -156,9 +156,9 @@ describe('the last copy of a recording outlives', () => {
   });
 });
 
-test('a recovered video that is saved offline gives way to its real record', async () => {
-  const real = { mood: 1, title: 'Bad night', exerciseId: 'diet-01' } as const;
-  const { id, createdAt } = await phone.saveClip(real);
+test('the original record overrides a recovered draft that was saved offline', async () => {
+  const originalFields = { mood: 1, title: 'Bad night', exerciseId: 'diet-01' } as const;
+  const { id, createdAt } = await phone.saveClip(originalFields);
   await phone.settle();
   phone.ports.network.set('none');
   phone.store.remove('v1/entries/2027-01');
@@ -168,16 +168,25 @@ test('a recovered video that is saved offline gives way to its real record', asy
 
   phone.ports.network.set('wifi');
   await phone.settle();
-  expect(phone.diary.entries).toMatchObject([{ ...real, createdAt }]);
+  expect(phone.diary.entries).toMatchObject([{ ...originalFields, createdAt }]);
 });
 
-test.each(['discarding it', 'erasing the diary'])(
-  'a take stuck in the cache goes on %s',
-  async (ending) => {
+describe('a recording that could not be moved out of the camera cache', () => {
+  let draftId: string;
+
+  beforeEach(async () => {
     phone.session.clipFiles.adoptVideo = () => Promise.reject(new Error('No space'));
-    const { id } = await review();
+    draftId = (await review()).id;
     expect(phone.ports.files.disk.size).toBe(1);
-    await (ending === 'discarding it' ? drafts().discard(id) : phone.session.erase());
+  });
+
+  test('is deleted when its draft is discarded', async () => {
+    await drafts().discard(draftId);
     expect(phone.ports.files.disk.size).toBe(0);
-  },
-);
+  });
+
+  test('is deleted when the diary is erased', async () => {
+    await phone.session.erase();
+    expect(phone.ports.files.disk.size).toBe(0);
+  });
+});

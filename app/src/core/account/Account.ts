@@ -93,8 +93,8 @@ export class Account {
     });
   }
 
-  /** It holds the lock's setting and the chosen server, so no diary opens without another try. */
-  async retryKeychain(): Promise<void> {
+  /** Call before opening a diary: the keychain stores the app lock setting and the server address. */
+  async retryKeychainLoad(): Promise<void> {
     if (this.keychainUnreadable && !this.diary.owner) await this.start();
   }
 
@@ -166,13 +166,13 @@ export class Account {
   ) {
     const { notices, ports } = this.surroundings;
     const { backend, crypto, deviceInfo, unlock } = ports;
-    await this.retryKeychain();
+    await this.retryKeychainLoad();
     const { address } = this;
     if (!address) throw new AccountError('bad-address');
     const applicant = { email, password, deviceName: deviceInfo.model };
     const { root, isNew, ...grant } = await admit(backend.connect(address).auth, applicant);
     const hasPasscode = await unlock.available().catch(() => false);
-    await this.vault.unlock.trustAgain();
+    await this.vault.unlock.restoreTrust();
     const previous = this.signedIn;
     await previous?.end(() => this.vault.farewells.add(previous.record));
     this.diary.close();
@@ -200,8 +200,8 @@ export class Account {
   }
 
   private catchUp() {
-    void this.retryKeychain();
-    // Asking is how a removed passcode gets noticed.
+    void this.retryKeychainLoad();
+    // Called for its side effect: `available` records a removed passcode.
     this.vault.unlock.available().catch(() => {});
     if (!this.surroundings.device.online) return;
     this.vault.farewells.deliverAll();

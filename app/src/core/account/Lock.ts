@@ -83,7 +83,7 @@ export class Lock {
   /** Unlocks, and answers any question. Rejects a wrong password. */
   async enterPassword(password: string): Promise<void> {
     await this.diary.requirePassword(password);
-    await this.vault.unlock.trustAgain();
+    await this.vault.unlock.restoreTrust();
     this.question?.answer(true);
     this.dismiss();
     this.release();

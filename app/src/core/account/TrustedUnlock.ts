@@ -2,38 +2,43 @@ import type { Unlock, UnlockResult } from '../ports/Unlock';
 import type { KeychainValue } from './KeychainValue';
 
 /**
- * The phone's unlock, for as long as it shows who the owner is. Once the passcode has been seen to be
- * gone, anyone could have set the next one, so it counts for nothing until the password is entered.
+ * Wraps `deviceUnlock` and reports it as unavailable once the device passcode has been removed,
+ * because anyone could have set the next passcode. Entering the account password restores it.
  */
 export class TrustedUnlock implements Unlock {
   constructor(
-    private readonly unlock: Unlock,
-    readonly doubted: KeychainValue<boolean>,
-    private readonly guardsAnything: () => boolean,
+    private readonly deviceUnlock: Unlock,
+    readonly passcodeRemoved: KeychainValue<boolean>,
+    /** Whether the app lock or a key slot depends on `deviceUnlock`. */
+    private readonly isInUse: () => boolean,
   ) {}
 
   async available(): Promise<boolean> {
-    if (!(await this.unlock.available())) return this.doubt().then(() => false);
-    return !this.doubted.value;
+    const hasPasscode = await this.deviceUnlock.available();
+    if (!hasPasscode) await this.recordPasscodeRemoval();
+    return hasPasscode && !this.passcodeRemoved.value;
   }
 
   async prompt(reason: string): Promise<UnlockResult> {
-    if (this.doubted.value) return 'unavailable';
-    const result = await this.unlock.prompt(reason);
-    if (result === 'unavailable') await this.doubt();
+    if (this.passcodeRemoved.value) return 'unavailable';
+    const result = await this.deviceUnlock.prompt(reason);
+    if (result === 'unavailable') await this.recordPasscodeRemoval();
     return result;
   }
 
-  /** Never rejects: if the keychain refuses, the password is asked for once more. */
-  async trustAgain(): Promise<void> {
-    if (!this.doubted.value) return;
-    await this.unlock
-      .available()
-      .then((hasPasscode) => (hasPasscode ? this.doubted.set(null) : undefined))
-      .catch(() => {});
+  /** Call after verifying the account password. Never rejects. */
+  async restoreTrust(): Promise<void> {
+    if (!this.passcodeRemoved.value) return;
+    try {
+      if (await this.deviceUnlock.available()) await this.passcodeRemoved.set(null);
+    } catch {
+      // `passcodeRemoved` stays set, so the next unlock requires the password again.
+    }
   }
 
-  private async doubt(): Promise<void> {
-    if (this.guardsAnything() && !this.doubted.value) await this.doubted.set(true).catch(() => {});
+  private async recordPasscodeRemoval(): Promise<void> {
+    if (!this.isInUse() || this.passcodeRemoved.value) return;
+    // A failed keychain write is retried by the next `available` or `prompt` call.
+    await this.passcodeRemoved.set(true).catch(() => {});
   }
 }

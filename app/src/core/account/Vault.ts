@@ -41,7 +41,7 @@ export class Vault {
     const freshInstall = await this.isFreshInstall();
     const { signIn, address, appLock, unlock, farewells } = this;
     await Promise.all(
-      [signIn, address, appLock, unlock.doubted, farewells].map((value) => value.load()),
+      [signIn, address, appLock, unlock.passcodeRemoved, farewells].map((value) => value.load()),
     );
     // An iPhone's keychain outlives the app, and someone who removed it expects to be signed out.
     if (freshInstall && (signIn.value || address.value || appLock.value)) {

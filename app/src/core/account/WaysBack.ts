@@ -46,7 +46,7 @@ export class WaysBack {
 
   /** Opens a diary without its server, until the app is closed. */
   async visit({ address, email, userId, root, wrappedRoot }: Keys): Promise<void> {
-    await this.account.retryKeychain();
+    await this.account.retryKeychainLoad();
     const server = this.ports.backend.connect(address);
     this.account.diary.close();
     this.lock.release();

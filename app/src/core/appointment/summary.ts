@@ -2,7 +2,7 @@ import { isWithin, type Day, type DayRange } from '../diary/days';
 import type { Entry, Tag } from '../diary/records';
 import { compareText } from '../diary/text';
 import { dailyMoods } from '../insights/dailyMoods';
-import { entriesWithin, latestPossibleDay } from '../insights/ranges';
+import { entriesWithin, getMaxValidDay } from '../insights/ranges';
 import { overviewOf, type Series } from '../insights/series';
 import { numberings, type Span } from '../insights/units';
 
@@ -27,7 +27,7 @@ export function summaryOf(
   today: Day,
   tagsOf: (entry: Entry) => Tag[],
 ): Summary {
-  const to = range.to ?? latestPossibleDay(today);
+  const to = range.to ?? getMaxValidDay(today);
   const entries = entriesWithin(diary, { ...range, to }).filter((entry) => !entry.private);
   const days = dailyMoods(entries);
   const known = [range.from, range.to, today, days[0]?.day, days.at(-1)?.day]

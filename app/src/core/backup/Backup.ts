@@ -36,7 +36,7 @@ export class Backup {
 
   constructor(private readonly context: BackupContext) {
     const { owner, store, diary, device, signal } = context;
-    if (owner.isNew) this.noteTime(RESTORED);
+    if (owner.isNew) this.saveTimestamp(RESTORED);
     this.restored = owner.isNew || store.get(RESTORED) !== undefined;
     this.syncedAt = Number(store.get(SYNCED_AT)) || null;
     makeObservable(this, {
@@ -94,9 +94,9 @@ export class Backup {
     if (this.reachable && !this.context.signal.aborted) this.syncNow().catch(() => {});
   }
 
-  /** The one way past records that are `unreadable`, and only ever the user's own choice. */
-  async replaceDamagedRecords(): Promise<void> {
-    await this.sync.removeUnreadable();
+  /** Recovers from `problem === 'unreadable'`. Destructive, so it requires user confirmation. */
+  async replaceCorruptMetadata(): Promise<void> {
+    await this.sync.deleteCorruptMetadata();
     await this.syncNow();
     this.uploads.retryFailed();
   }
@@ -115,7 +115,7 @@ export class Backup {
       // In case the store lost one before it was synced, and the backup would bring the clip back.
       diary.replica.add({ deleted: deletedBefore });
       await this.sync.run();
-      this.noteTime(SYNCED_AT);
+      this.saveTimestamp(SYNCED_AT);
     } catch (error) {
       runInAction(() => (this.problem = problemOf(error)));
       this.retryLater();
@@ -142,20 +142,20 @@ export class Backup {
     const leftOver = await compareWithServer(this.context);
     for (const id of leftOver) this.removals.add(id);
     if (leftOver.length > 0) this.syncAfter(0);
-    this.noteTime(COMPARED_AT);
+    this.saveTimestamp(COMPARED_AT);
   }
 
   private markRestored(): void {
     if (this.restored) return;
-    this.noteTime(RESTORED);
+    this.saveTimestamp(RESTORED);
     runInAction(() => (this.restored = true));
   }
 
-  private noteTime(key: string): void {
+  private saveTimestamp(key: string): void {
     try {
       this.context.store.set(key, String(this.context.ports.clock.now()));
     } catch {
-      // It only saves work later, and a full phone needs its backup in order to free up space.
+      // Timestamps are an optimization. Sync must succeed on a full disk so that space can be freed.
     }
   }
 

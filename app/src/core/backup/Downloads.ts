@@ -5,7 +5,7 @@ import { copy } from '../media/copy';
 import type { ByteSource } from '../ports/ByteSource';
 import type { Append } from '../ports/Files';
 import type { BackupContext } from './BackupContext';
-import { faultOf } from './problems';
+import { getRemoteStateFromError } from './problems';
 
 /** Brings videos and thumbnails from the backup. Failures are for `problemOf`. */
 export class Downloads {
@@ -29,27 +29,34 @@ export class Downloads {
     return this.context.media.open(videoPath(this.context.owner.userId, clip.id), signal);
   }
 
-  /** Reads it to the last byte and gives its size. Noting a fault is what has it uploaded again. */
-  async readThrough(
+  /**
+   * Streams the remote video of `clip` into `append` and returns its size in bytes. The result is
+   * stored in `clip.remote`, where 'missing' or 'damaged' triggers a re-upload.
+   */
+  async streamVideo(
     clip: Clip,
     append: Append,
     signal: AbortSignal,
-    report: (fraction: number) => void,
+    reportProgress: (fraction: number) => void,
   ): Promise<number> {
     const { diary } = this.context;
-    const before = diary.clip(clip.id);
-    const note = (remote: Clip['remote']): void => {
-      if (before?.remote && diary.clip(clip.id) === before)
+    const initialRecord = diary.clip(clip.id);
+    const setRemoteState = (remote: Clip['remote']): void => {
+      // If the record changed during the read, the result may describe an older upload.
+      if (initialRecord?.remote && diary.clip(clip.id) === initialRecord)
         diary.replica.edit('entries', clip.id, { remote });
     };
     try {
       const source = await this.openRemote(clip, signal);
-      await copy(source, append, { signal, onProgress: (read, total) => report(read / total) });
-      note('stored');
+      await copy(source, append, {
+        signal,
+        onProgress: (bytesRead, totalBytes) => reportProgress(bytesRead / totalBytes),
+      });
+      setRemoteState('stored');
       return source.size;
     } catch (error) {
-      const fault = faultOf(error);
-      if (fault) note(fault);
+      const remoteState = getRemoteStateFromError(error);
+      if (remoteState) setRemoteState(remoteState);
       throw error;
     }
   }
@@ -92,7 +99,7 @@ export class Downloads {
     try {
       report(0);
       await clipFiles.writeVideo(clip, async (append) => {
-        await this.readThrough(clip, append, signal, report);
+        await this.streamVideo(clip, append, signal, report);
       });
     } finally {
       runInAction(() => this.fractions.delete(clip.id));

@@ -49,8 +49,8 @@ export class Sync {
     this.trustsEtags = false;
   }
 
-  /** Each phone's next round then puts back what it holds. */
-  async removeUnreadable(): Promise<void> {
+  /** Deletes metadata files that fail to decrypt or validate. The next sync round recreates them. */
+  async deleteCorruptMetadata(): Promise<void> {
     const { media, owner, signal } = this.context;
     for (const path of [recentMetaPath(owner.userId), metaPath(owner.userId)]) {
       await this.pull(path, null).catch((error: unknown) => {

@@ -3,7 +3,7 @@ import { makeObservable, observableRef, runInAction } from 'mobx';
 import { isClip, type Clip } from '../diary/records';
 import type { BackupContext } from './BackupContext';
 import type { Downloads } from './Downloads';
-import { faultOf, problemOf, type Problem } from './problems';
+import { getRemoteStateFromError, problemOf, type Problem } from './problems';
 import { uploadThumbnail } from './UploadQueue';
 
 export type Chore = 'check' | 'free';
@@ -15,7 +15,7 @@ export interface Outcome {
   /** Clips that were not, and will be uploaded again from this phone. */
   repairing: number;
   /** Clips that no phone has uploaded yet. */
-  notUploaded: number;
+  notUploadedCount: number;
   freedBytes: number;
   /** Why it ended early. */
   problem: Problem | null;
@@ -56,7 +56,7 @@ export class Upkeep {
       chore,
       sound: 0,
       repairing: 0,
-      notUploaded: 0,
+      notUploadedCount: 0,
       freedBytes: 0,
       problem: null,
     };
@@ -66,7 +66,7 @@ export class Upkeep {
     try {
       report(0);
       await this.checkRecords();
-      outcome.notUploaded = this.clips.filter(({ remote }) => !remote).length;
+      outcome.notUploadedCount = this.clips.filter(({ remote }) => !remote).length;
       const clips =
         chore === 'free' ? this.removable.reverse() : this.clips.filter(({ remote }) => remote);
       for (const [index, clip] of clips.entries()) {
@@ -109,7 +109,7 @@ export class Upkeep {
     );
   }
 
-  /** Gives the video's size, or null if it is not whole. */
+  /** Returns the remote video's size in bytes, or null if it is missing or corrupt. */
   private async readBack(
     clip: Clip,
     signal: AbortSignal,
@@ -117,9 +117,9 @@ export class Upkeep {
   ): Promise<number | null> {
     await this.repairThumbnail(clip, signal);
     return this.downloads
-      .readThrough(clip, async () => {}, signal, report)
+      .streamVideo(clip, async () => {}, signal, report)
       .catch((error: unknown) => {
-        if (faultOf(error)) return null;
+        if (getRemoteStateFromError(error)) return null;
         throw error;
       });
   }

@@ -9,10 +9,12 @@ export function problemOf(error: unknown): Problem {
   return error instanceof NewerFormatError ? 'newer-format' : 'phone';
 }
 
-/** What an error says about the file on the server, if it says anything. */
-export function faultOf(error: unknown): 'missing' | 'damaged' | null {
+/** Returns the remote file state that `error` implies, or null for errors such as a timeout. */
+export function getRemoteStateFromError(error: unknown): 'missing' | 'damaged' | null {
   const problem = problemOf(error);
-  return problem === 'not-found' ? 'missing' : problem === 'unreadable' ? 'damaged' : null;
+  if (problem === 'not-found') return 'missing';
+  if (problem === 'unreadable') return 'damaged';
+  return null;
 }
 
 export const problemWords: Record<Problem, string> = {

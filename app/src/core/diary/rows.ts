@@ -37,21 +37,23 @@ export function rowsOf(months: readonly Month[], sort: Sort): Row[] {
     case 'exercise':
       return grouped(
         months,
-        origin,
-        (a, b) => originRank(a) - originRank(b) || compareText(origin(a), origin(b)),
+        getExerciseHeading,
+        (a, b) =>
+          getExerciseHeadingRank(a) - getExerciseHeadingRank(b) ||
+          compareText(getExerciseHeading(a), getExerciseHeading(b)),
       );
   }
 }
 
-/** A private entry's exercise is covered, like its title. */
-function origin(entry: Entry): string {
+/** Private entries share one heading, so that the heading does not reveal their exercise. */
+function getExerciseHeading(entry: Entry): string {
   if (entry.private) return 'Private';
   return exerciseById(entry.exerciseId)?.title ?? (isClip(entry) ? 'Free recordings' : 'Check-ins');
 }
 
-/** Exercises come before all of these. */
-const originRank = (entry: Entry): number =>
-  ['Free recordings', 'Check-ins', 'Private'].indexOf(origin(entry));
+/** Returns -1 for an exercise heading, so that exercises sort first. */
+const getExerciseHeadingRank = (entry: Entry): number =>
+  ['Free recordings', 'Check-ins', 'Private'].indexOf(getExerciseHeading(entry));
 
 const joined = (parts: (Row | Month)[]): Row[] => ([] as Row[]).concat(...parts);
 

@@ -7,12 +7,12 @@ export type Range = (typeof ranges)[number];
 const FEWEST_FOR_TRENDS = 3;
 
 /** Flying west can leave an entry this far ahead. A later one comes from a wrong clock. */
-export const latestPossibleDay = (today: Day): Day => addDays(today, 2);
+export const getMaxValidDay = (today: Day): Day => addDays(today, 2);
 
 export const daysOf = (range: Range, today: Day): DayRange =>
   range === 'all'
     ? { from: null, to: null }
-    : { ...lastDays(range, today), to: latestPossibleDay(today) };
+    : { ...lastDays(range, today), to: getMaxValidDay(today) };
 
 /** Entries come newest first, so recent days cost the same however long the diary is. */
 export function entriesWithin(entries: readonly Entry[], { from, to }: DayRange): readonly Entry[] {

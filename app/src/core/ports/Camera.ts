@@ -30,5 +30,5 @@ export interface Camera {
   requestPermissions(): Promise<CameraPermissions>;
   /** Takes that never reached the app, because it was killed or the camera failed. */
   leftovers(): Promise<(Footage & { modifiedAt: number })[]>;
-  discard(leftover: Footage): Promise<void>;
+  deleteCachedFile(file: Footage): Promise<void>;
 }

@@ -35,9 +35,9 @@ export class CameraCache {
       .find(({ takeId }) => takeId === id);
   }
 
-  async discard(id: string): Promise<void> {
+  async deleteFiles(takeId: string): Promise<void> {
     for (const file of await this.leftovers()) {
-      if (file.takeId === id) await this.ports.camera.discard(file);
+      if (file.takeId === takeId) await this.ports.camera.deleteCachedFile(file);
     }
   }
 

@@ -18,7 +18,7 @@ export interface Draft {
   readonly form: Form;
   /** Absent until its video has been found. */
   readonly container?: Container;
-  /** Its video was found with no draft and no record. */
+  /** Set if the draft was created from an orphaned video file. */
   readonly recovered?: true;
   /** Unrounded, and null while unknown. */
   readonly durationSec: number | null;

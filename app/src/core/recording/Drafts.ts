@@ -9,8 +9,8 @@ import { clipLength } from './clipLength';
 import type { Draft, Subject } from './Draft';
 import { DraftStore } from './DraftStore';
 
-/** A recovered video's real record may yet come back from the backup, and must then win these fields. */
-const guesswork = Object.fromEntries(
+/** Below the default stamp of 0, so that a recovered video's original record wins a later merge. */
+const RECOVERED_STAMPS = Object.fromEntries(
   ['createdAt', 'day', 'utcOffsetMin', 'mood', 'title', 'exerciseId', 'promptIndex'].map(
     (field) => [field, -1],
   ),
@@ -104,7 +104,7 @@ export class Drafts {
     if (!fields) return;
     const { moment, subject, container } = draft;
     const durationSec = clipLength(draft.durationSec);
-    const stamps = draft.recovered && guesswork;
+    const stamps = draft.recovered && RECOVERED_STAMPS;
     diary.add({ id, ...moment, ...subject, ...fields, container, durationSec, stamps });
     if (subject.asMessage) diary.setPreferences({ messageClipId: id });
     notices.info(subject.asMessage ? 'Saved. Your message is waiting in Help now.' : 'Clip saved');
@@ -112,7 +112,7 @@ export class Drafts {
 
   /** The words go first. A video that outlasts them is offered again, without them. */
   async discard(id: string): Promise<void> {
-    await this.cameraCache.discard(id);
+    await this.cameraCache.deleteFiles(id);
     const draft = this.get(id);
     if (!draft) return;
     this.stored.erase(id);
@@ -120,9 +120,9 @@ export class Drafts {
     await this.context.clipFiles.removeVideo(draft);
   }
 
-  /** For when the diary is erased, as the camera's cache is outside its folder. */
+  /** Call when erasing the diary: the camera cache is outside the diary's directory. */
   async clearCameraCache(): Promise<void> {
-    for (const { id } of this.stored.all) await this.cameraCache.discard(id);
+    for (const { id } of this.stored.all) await this.cameraCache.deleteFiles(id);
   }
 
   private async moveStranded(id: string): Promise<void> {

@@ -25,5 +25,5 @@ export const camera: Camera = {
       .filter((entry) => entry instanceof File)
       .map((file) => ({ ...footageAt(file.uri), modifiedAt: file.lastModified ?? Date.now() }));
   },
-  discard: async ({ cacheUri }) => new File(cacheUri).delete(),
+  deleteCachedFile: async ({ cacheUri }) => new File(cacheUri).delete(),
 };

@@ -141,22 +141,22 @@ const ChoreCard = observer(function ChoreCard({
 });
 
 function outcomeWords(
-  { chore, sound, repairing, notUploaded, freedBytes, problem }: Outcome,
+  { chore, sound, repairing, notUploadedCount, freedBytes, problem }: Outcome,
   gone: number,
 ): string {
   const sentences = [
     problem && problemWords[problem],
     chore === 'check' &&
       !problem &&
-      repairing + notUploaded + gone === 0 &&
+      repairing + notUploadedCount + gone === 0 &&
       'Your backup is sound.',
     chore === 'free'
       ? `Freed ${formatBytes(freedBytes)}.`
       : `${counted(sound, 'clip')} read back whole.`,
     repairing > 0 && `${counted(repairing, 'clip')} needed uploading again from this phone.`,
     chore === 'check' &&
-      notUploaded > 0 &&
-      `${counted(notUploaded, 'clip has', 'clips have')} not been uploaded yet.`,
+      notUploadedCount > 0 &&
+      `${counted(notUploadedCount, 'clip has', 'clips have')} not been uploaded yet.`,
     chore === 'check' && gone > 0 && `${counted(gone, 'video')} could not be repaired.`,
   ];
   return sentences.filter(Boolean).join(' ');

@@ -14,7 +14,7 @@ export const ReplaceDamaged = observer(function ReplaceDamaged() {
   const replace = (): void => {
     setAsking(false);
     backup
-      .replaceDamagedRecords()
+      .replaceCorruptMetadata()
       .catch((error: unknown) => notices.problem(problemWords[problemOf(error)]));
   };
   return (

@@ -68,6 +68,11 @@ describe('by mailed code', () => {
     expect(suite.server.logs.join()).toContain('EENVELOPE');
     expect(suite.server.logs.join()).not.toContain('bounce');
   });
+
+  it('does not ask for a code when every delivery has failed', async () => {
+    const account = { ...newAccount(), email: 'bounce-again@example.org' };
+    for (let i = 0; i < 5; i++) expect((await signUp(account)).code).toBe('unavailable');
+  });
 });
 
 describe('by invitation', () => {

@@ -1,5 +1,7 @@
 import { accountRoutes } from '@diary/protocol';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
+import { ProofHasher } from '../../server/src/accounts/ProofHasher';
+import { Refusal } from '../../server/src/Refusal';
 import { call, newAccount, secret, WireClient } from '../support/serverClient';
 import { serverForSuite } from './harness';
 
@@ -74,6 +76,28 @@ it('limits guesses made with a token', async () => {
 it('does not count signing in correctly', async () => {
   const phone = await suite.signUp();
   for (let i = 0; i < 10; i++) expect((await phone.signIn()).status).toBe(200);
+});
+
+it('does not count a sign-in that an overloaded server could not check', async () => {
+  const phone = await suite.signUp();
+  const matchesSpy = vi.spyOn(ProofHasher.prototype, 'matches');
+  matchesSpy.mockRejectedValue(new Refusal('unavailable'));
+  for (let i = 0; i < 5; i++) await phone.signIn();
+  matchesSpy.mockRestore();
+
+  expect((await phone.signIn()).status).toBe(200);
+});
+
+it("does not reveal the owner's sign-in through the time at which a limit ends", async () => {
+  const phone = await suite.signUp();
+  const advanceTenMinutes = () =>
+    suite.server.sql(`update counters set started_at = started_at - interval '10 minutes'`);
+  await phone.signIn();
+  await advanceTenMinutes();
+  for (let i = 0; i < 4; i++) await guess(phone, '192.0.2.1');
+  await advanceTenMinutes();
+
+  expect(await guess(phone, '192.0.2.1')).toBe(429);
 });
 
 it('limits sign-ups from one address, and forgets the count afterwards', async () => {

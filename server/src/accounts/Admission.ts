@@ -25,8 +25,7 @@ export class Admission {
 
     if (!code) {
       if (admission === 'invitation') throw new Refusal('invitation-required');
-      // Past the limit, a code that still holds is already in that inbox.
-      if ((await this.attempts.count('mail', email)) <= MAILS_PER_WINDOW) await this.mail(email);
+      await this.sendMailWithinLimit(email);
       throw new Refusal('mailed-code-required');
     }
 
@@ -34,6 +33,19 @@ export class Admission {
       validCodes(serverSecret, admission, email, Date.now()).includes(code.replace(/[\s-]/g, ''));
     if (!(await this.attempts.guess(source, `code ${email}`, isRight)))
       throw new Refusal('wrong-code');
+  }
+
+  /** Only delivered mail counts, so past the limit a valid code is already in that inbox. */
+  private async sendMailWithinLimit(email: string) {
+    const mailCount = await this.attempts.count('mail', email);
+    let isDelivered = false;
+    try {
+      if (mailCount > MAILS_PER_WINDOW) return;
+      await this.mail(email);
+      isDelivered = true;
+    } finally {
+      if (!isDelivered) await this.attempts.decrementCount('mail', email);
+    }
   }
 
   /** One mail either way. Others may read that inbox, so it does not say what the account is for. */

@@ -19,7 +19,8 @@ export class Attempts {
 
   /** Adds one, and gives the total in the current window. */
   async count(...subject: string[]): Promise<number> {
-    const current = sql`counters.started_at > ${windowStart}`;
+    // A counter at zero starts a new window, or its end would reveal the time of a valid sign-in.
+    const current = sql`counters.started_at > ${windowStart} and counters.count > 0`;
     const { count } = await this.db
       .insertInto('counters')
       .values({ key: this.key(subject), count: 1 })
@@ -34,10 +35,19 @@ export class Attempts {
     return count;
   }
 
+  /** Undoes one call of `count`. */
+  async decrementCount(...subject: string[]): Promise<void> {
+    await this.db
+      .updateTable('counters')
+      .set({ count: sql`count - 1` })
+      .where('key', '=', this.key(subject))
+      .execute();
+  }
+
   /**
    * Lets `source` try a secret of `target`. A guess is counted before it is checked, so parallel
-   * ones gain nothing, and is taken back if it was right. Strangers can spend a target's allowance
-   * but not the guesses reserved for another source, so they cannot lock its owner out.
+   * ones gain nothing, and stays counted only if it was wrong. Strangers can spend a target's
+   * allowance but not the guesses reserved for another source, so they cannot lock its owner out.
    */
   async guess(source: string, target: string, isRight: () => Promise<boolean>): Promise<boolean> {
     const { guessesPerAddress, guessesPerAccount } = this.settings;
@@ -49,15 +59,16 @@ export class Attempts {
     const targetSpent = (await this.count(...byTarget)) > guessesPerAccount;
     const reserveSpent = (await this.count(...byPair)) > RESERVED_GUESSES;
     if (targetSpent && reserveSpent) throw new Refusal('rate-limited');
-    if (!(await isRight())) return false;
 
-    for (const subject of [bySource, byTarget, byPair])
-      await this.db
-        .updateTable('counters')
-        .set({ count: sql`count - 1` })
-        .where('key', '=', this.key(subject))
-        .execute();
-    return true;
+    const decrementCounts = async () => {
+      for (const subject of [bySource, byTarget, byPair]) await this.decrementCount(...subject);
+    };
+    const isCorrect = await isRight().catch(async (error: unknown) => {
+      await decrementCounts();
+      throw error;
+    });
+    if (isCorrect) await decrementCounts();
+    return isCorrect;
   }
 
   async forgetOld(): Promise<void> {

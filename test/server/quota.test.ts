@@ -51,3 +51,10 @@ it('still syncs, reads and deletes over quota', async () => {
   expect((await phone.file('DELETE', clip)).status).toBe(204);
   expect((await phone.create(clip, 400)).status).toBe(201);
 });
+
+it('exempts a metadata file from the quota only up to 100 MB', async () => {
+  const phone = await suite.signUp();
+  const path = metaPath(phone.grant.userId);
+  expect((await phone.create(path, 100e6 + 1)).code).toBe('quota-exceeded');
+  expect((await phone.create(path, 100e6)).status).toBe(201);
+});

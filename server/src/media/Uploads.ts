@@ -11,6 +11,8 @@ import { BytesMissing, type Progress, type Storage } from './storage/Storage';
 import type { Sweeper } from './Sweeper';
 
 const MAX_FILES = 1_000_000;
+/** The metadata of 100,000 entries is about 40 MB. */
+const MAX_QUOTA_EXEMPT_BYTES = 100e6;
 /** Conditional writes to one path race each other, where a resumable upload replaces the last. */
 const MAX_RIVAL_WRITES = 4;
 
@@ -35,8 +37,9 @@ export class Uploads {
   ): Promise<Upload> {
     const { userId } = caller;
     if (file.size > this.limits.maxFileBytes) throw new Refusal('too-large');
+    const isMetadata = [metaPath(userId), recentMetaPath(userId)].includes(file.path);
     // A full account must still sync its deletions.
-    const exempt = [metaPath(userId), recentMetaPath(userId)].includes(file.path);
+    const exempt = isMetadata && file.size <= MAX_QUOTA_EXEMPT_BYTES;
 
     const dropped = await asCaller(this.db, caller, async (transaction) => {
       const versions = await index.liveAt(transaction, userId, file.path);

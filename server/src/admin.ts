@@ -1,6 +1,6 @@
 import { email } from '@diary/protocol';
 import { admissionCode } from './accounts/admissionCode';
-import { scheduleErasure } from './accounts/deletion';
+import { postponeErasures, scheduleErasure } from './accounts/deletion';
 import type { Database } from './db/Database';
 import { openDatabase } from './db/openDatabase';
 import { reconcile } from './media/reconcile';
@@ -15,7 +15,9 @@ const usage = `With the server's settings in the environment:
 type Command = (argument: string | undefined, settings: Settings, db: Database) => Promise<string>;
 
 const commands: Record<string, Command> = {
-  async invite(argument, { serverSecret }) {
+  async invite(argument, { admission, serverSecret }) {
+    if (admission !== 'invitation')
+      throw new Error('Invitation codes work only with ADMISSION=invitation.');
     const code = admissionCode(serverSecret, 'invitation', addressIn(argument), Date.now());
     return `${code.replace(/\d{4}\B/g, '$& ')} admits that address for at least seven days.`;
   },
@@ -28,9 +30,16 @@ const commands: Record<string, Command> = {
 
   async reconcile(argument, settings, db) {
     const apply = argument === '--apply';
-    const { missing, unlisted } = await reconcile(db, await openStorage(settings), apply);
-    const outcome = apply ? 'The two now agree.' : 'Nothing was changed; --apply makes them agree.';
-    return `Listed but not in storage: ${missing}. In storage but not listed: ${unlisted}. ${outcome}`;
+    const storage = await openStorage(settings);
+    const { missingCount, unlistedCount, orphanedPrefixes } = await reconcile(db, storage, apply);
+    const outcome = apply
+      ? `Applied. Scheduled erasures moved to seven days from now: ${await postponeErasures(db)}.`
+      : 'Nothing was changed; add --apply to correct the database.';
+    return [
+      `Listed but not in storage: ${missingCount}. In storage but not listed: ${unlistedCount}.`,
+      ...orphanedPrefixes.map((prefix) => `${prefix} belongs to no account, and is left as it is.`),
+      outcome,
+    ].join('\n');
   },
 };
 

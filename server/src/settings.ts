@@ -1,18 +1,27 @@
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 const text = z.string('is not set');
 const positive = z.coerce.number<number | string>('must be a number').positive('must be above 0');
-const whole = z.coerce.number<number | string>('must be a number').int().nonnegative();
+const whole = z.coerce
+  .number<number | string>('must be a number')
+  .int('must be an integer')
+  .nonnegative('must be at least 0');
 const list = z.array(text).or(text.transform((value) => value.trim().split(/\s*,\s*/)));
+
+const isAddressOrRange = (value: string) =>
+  value === 'loopback' || ipaddr.isValid(value) || ipaddr.isValidCIDR(value);
 
 /** docs/server.md describes each of these. */
 const fields = z.object({
   databaseUrl: text,
-  databaseConnections: whole.min(3).default(10),
+  databaseConnections: whole.min(3, 'must be at least 3').default(10),
   serverSecret: text.min(32, 'must be at least 32 characters'),
   host: text.default('127.0.0.1'),
-  port: whole.max(65_535).default(8080),
-  trustedProxies: list.default(['loopback']),
+  port: whole.max(65_535, 'must be at most 65535').default(8080),
+  trustedProxies: list
+    .refine((values) => values.every(isAddressOrRange), 'must list IP addresses or CIDR ranges')
+    .default(['loopback']),
   corsOrigins: list.default([]),
 
   admission: z.enum(['mail', 'invitation', 'open']).default('mail'),
@@ -27,7 +36,7 @@ const fields = z.object({
   s3SecretAccessKey: text.optional(),
 
   quotaBytes: whole.default(50e9),
-  maxFileBytes: positive.int().default(1e9),
+  maxFileBytes: positive.int('must be an integer').default(1e9),
   uploadExpiryDays: positive.default(7),
   accessTokenSeconds: positive.default(900),
   refreshTokenDays: positive.default(180),
@@ -54,7 +63,7 @@ export const settingsSchema = fields.superRefine(
       need('smtpUrl', 'without mail, set ADMISSION=invitation');
       need('mailFrom', 'the sender of sign-up codes');
     }
-    if (settings.s3Bucket ?? settings.s3Endpoint)
+    if (settings.s3Bucket ?? settings.s3Endpoint ?? settings.s3AccessKeyId)
       for (const name of ['s3Bucket', 's3AccessKeyId', 's3SecretAccessKey'] as const)
         need(name, 'S3 storage needs it');
   },

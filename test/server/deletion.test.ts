@@ -1,7 +1,9 @@
+import { open } from 'node:fs/promises';
 import { accountRoutes, metaPath, UPLOAD_PART_BYTES as PART } from '@diary/protocol';
-import { expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { DiskStorage } from '../../server/src/media/storage/DiskStorage';
 import { secret, WireClient } from '../support/serverClient';
-import { eventually, onEachStorage } from './harness';
+import { eventually, onEachStorage, serverForSuite } from './harness';
 
 onEachStorage({}, (suite) => {
   async function diarist() {
@@ -89,5 +91,39 @@ onEachStorage({}, (suite) => {
     await untilEmpty(due);
     expect((await cancelled.status()).erasureAt).toBeNull();
     expect((await waiting.status()).erasureAt).not.toBeNull();
+  });
+});
+
+describe('on a failing disk', () => {
+  const suite = serverForSuite();
+  const ioError = Object.assign(new Error('i/o error'), { code: 'EIO' });
+  afterEach(() => void vi.restoreAllMocks());
+
+  it("keeps a deleted file's row for the sweep until its removal is synced", async () => {
+    const phone = await suite.signUp();
+    const path = phone.newPath();
+    await phone.upload(path, Buffer.alloc(100));
+    const handle = await open(import.meta.filename);
+    await handle.close();
+    vi.spyOn(Object.getPrototypeOf(handle), 'sync').mockRejectedValue(ioError);
+
+    await phone.file('DELETE', path);
+    expect(await suite.server.sql('select state from files where path = $1', path)).toEqual([
+      { state: 'discarded' },
+    ]);
+  });
+
+  it("purges a deleted account while another's files cannot be removed", async () => {
+    const [failing, removable] = [await suite.signUp(), await suite.signUp()];
+    await removable.upload(removable.newPath(), Buffer.alloc(100));
+    const storage = await DiskStorage.open(suite.server.settings.dataDir);
+    const removeFiles = storage.remove.bind(storage);
+    vi.spyOn(DiskStorage.prototype, 'remove').mockImplementation((prefix) =>
+      prefix.includes(failing.grant.userId) ? Promise.reject(ioError) : removeFiles(prefix),
+    );
+
+    await failing.deleteAccount();
+    await removable.deleteAccount();
+    await eventually(async () => expect(await suite.keysOf(removable)).toEqual([]));
   });
 });

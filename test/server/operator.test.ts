@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { connect } from 'node:net';
+import { createServer } from 'node:http';
+import { connect, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { accountRoutes, metaPath } from '@diary/protocol';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { findPostgres, query } from '../../dev/scripts/localPostgres';
+import { createTestSite } from '../support/server';
 import { call, digest, newAccount, secret, WireClient } from '../support/serverClient';
 import { buildServer, runBuilt, spawnServer } from '../support/serverProcess';
 import { eventually, serverForSuite } from './harness';
@@ -13,6 +15,21 @@ import { eventually, serverForSuite } from './harness';
 const metricsToken = secret();
 const suite = serverForSuite({ metricsToken });
 const get = (path: string, headers = {}) => call(suite.server.url, 'GET', path, { headers });
+
+/** An S3 endpoint that answers the server's start-up check, and no request after it. */
+async function startUnresponsiveS3() {
+  const endpoint = createServer().listen(0, '127.0.0.1');
+  endpoint.once('request', (_, response) => response.end());
+  await once(endpoint, 'listening');
+  onTestFinished(() => endpoint.close().closeAllConnections());
+  const settings = {
+    s3Endpoint: `http://127.0.0.1:${(endpoint.address() as AddressInfo).port}`,
+    s3Bucket: 'diary',
+    s3AccessKeyId: 'test',
+    s3SecretAccessKey: 'test',
+  };
+  return { endpoint, settings };
+}
 
 describe('the production build', () => {
   beforeAll(async () => void (await buildServer()));
@@ -38,6 +55,49 @@ describe('the production build', () => {
     for (const name of ['DATABASE_URL', 'SERVER_SECRET', 'SMTP_URL'])
       expect(output).toContain(`${name} is not set`);
     expect(output).toContain('PORT must be a number');
+  });
+
+  it.each([
+    ['DATABASE_CONNECTIONS must be at least 3', { databaseConnections: 1 }],
+    ['TRUSTED_PROXIES must list', { trustedProxies: 'proxy.example.org' }],
+    ['DATA_DIR is not usable', { dataDir: join(import.meta.filename, 'files') }],
+    ['S3_BUCKET is not set', { s3AccessKeyId: 'test', s3SecretAccessKey: 'test' }],
+  ])('refuses to start, saying "%s"', async (expected, changes) => {
+    expect(await runBuilt('main', { ...suite.server.settings, ...changes })).toEqual({
+      failed: true,
+      output: expect.stringContaining(expected),
+    });
+  });
+
+  it('refuses to start when it cannot reach its bucket', async () => {
+    const { endpoint, settings } = await startUnresponsiveS3();
+    endpoint.on('connection', (socket) => socket.destroy());
+    expect(await runBuilt('main', { ...suite.server.settings, ...settings })).toEqual({
+      failed: true,
+      output: expect.stringContaining('S3_BUCKET is not usable'),
+    });
+  });
+
+  it('starts several replicas at once on an empty database', async () => {
+    const { databaseUrl, remove } = await createTestSite();
+    onTestFinished(remove);
+    const replicas = await Promise.all([1, 2, 3].map(() => spawned({ databaseUrl })));
+    for (const { url } of replicas) expect((await call(url, 'GET', '/ready')).status).toBe(200);
+  });
+
+  it('is not ready while its storage does not respond', async () => {
+    const server = await spawned((await startUnresponsiveS3()).settings);
+    expect((await call(server.url, 'GET', '/ready')).status).toBe(503);
+  });
+
+  it('exits on SIGTERM while a request to its storage is unanswered', async () => {
+    const { endpoint, settings } = await startUnresponsiveS3();
+    const server = await spawned({ ...settings, stopSeconds: 0 });
+    const phone = (await suite.signUp()).at(server.url);
+    phone.create(phone.newPath(), 100).catch(() => {});
+    await once(endpoint, 'request');
+
+    expect(await server.stop('SIGTERM')).toBe(0);
   });
 
   it('finishes the request under way on SIGTERM, and exits cleanly', async () => {
@@ -80,9 +140,18 @@ describe('the production build', () => {
 
   it('prints an invitation that admits its address', async () => {
     const account = newAccount();
-    const code = /^[\d ]+/.exec((await admin('invite', account.email.toUpperCase())).output)![0];
+    const settings = { ...suite.server.settings, admission: 'invitation' } as const;
+    const { output } = await runBuilt('admin', settings, 'invite', account.email.toUpperCase());
+    const code = /^[\d ]+/.exec(output)![0];
     const phone = await WireClient.signUp((await spawned({})).url, { ...account, code });
     expect((await phone.status()).usedBytes).toBe(0);
+  });
+
+  it('prints no invitation that the server would not accept', async () => {
+    expect(await admin('invite', 'someone@example.org')).toEqual({
+      failed: true,
+      output: 'Invitation codes work only with ADMISSION=invitation.\n',
+    });
   });
 
   it("schedules an erasure seven days on, which the account's phones are told", async () => {
@@ -120,6 +189,17 @@ describe('the production build', () => {
     ]);
     expect(`${(await phone.file('GET', meta)).body}`).toBe('newer');
     expect((await phone.status()).usedBytes).toBe(105);
+  });
+
+  it('gives phones seven days to cancel an erasure that a restore brought back', async () => {
+    const phone = await suite.signUp();
+    await suite.server.sql(
+      `update accounts set erasure_at = now() + interval '1 hour' where id = $1`,
+      phone.grant.userId,
+    );
+    await admin('reconcile', '--apply');
+    const { createdAt, erasureAt } = await phone.status();
+    expect((Date.parse(erasureAt!) - Date.parse(createdAt)) / 86_400_000).toBeCloseTo(7, 0);
   });
 });
 

@@ -50,7 +50,7 @@ for (const { name, open, skip } of storageKinds)
       expect(await buffer(await storage.read(key, PART - 2, PART + 1))).toEqual(
         bytes.subarray(PART - 2, PART + 2),
       );
-      expect(await listed()).toEqual([{ key, size: bytes.length }]);
+      expect(await listed()).toMatchObject([{ key, size: bytes.length }]);
     });
 
     it('goes on from whatever it kept of a body that stopped short', async () => {
@@ -81,9 +81,20 @@ for (const { name, open, skip } of storageKinds)
       expect(await storage.isFinished(key, 101)).toBe(false);
     });
 
+    it('lists the keys of unfinished files separately', async () => {
+      await start(key, small);
+      await write(`${folder}meta`, small);
+      expect(await Readable.from(storage.listUnfinished(folder)).toArray()).toEqual([key]);
+    });
+
+    it.each([50, 100])('rejects a range from byte %i to past the end of a file', async (offset) => {
+      await write(key, small);
+      await expect(storage.read(key, offset, 100)).rejects.toThrow(BytesMissing);
+    });
+
     it('stores an empty file', async () => {
       await write(key, Buffer.alloc(0));
-      expect(await listed()).toEqual([{ key, size: 0 }]);
+      expect(await listed()).toMatchObject([{ key, size: 0 }]);
     });
 
     it('does not let a late write bring back what was removed', async () => {
@@ -98,7 +109,7 @@ for (const { name, open, skip } of storageKinds)
       await write(`${folder}meta`, small);
       await storage.remove(key);
       await storage.remove(key);
-      expect(await listed()).toEqual([{ key: `${folder}meta`, size: 100 }]);
+      expect(await listed()).toMatchObject([{ key: `${folder}meta`, size: 100 }]);
       await storage.remove(folder);
       await storage.remove(folder);
       expect(await listed()).toEqual([]);

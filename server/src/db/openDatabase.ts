@@ -12,14 +12,13 @@ export async function openDatabase(settings: Settings): Promise<{ db: Database; 
     connectionString: settings.databaseUrl,
     max: settings.databaseConnections,
     connectionTimeoutMillis: 15_000,
-    // A replica that vanished in mid-transaction must not keep an account locked.
-    idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     types,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, despite its type
+    onConnect: configureConnection,
   });
-  // A cut connection fails its query and leaves the pool. Unheard, it would end the process.
-  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  pool.on('error', ignoreConnectionError);
 
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const provider = { getMigrations: async () => migrations };
@@ -31,3 +30,13 @@ export async function openDatabase(settings: Settings): Promise<{ db: Database; 
   }
   return { db, pool };
 }
+
+async function configureConnection(client: pg.ClientBase) {
+  client.on('error', ignoreConnectionError);
+  // A replica that disconnects silently in mid-transaction must not keep an account locked.
+  // It is set by a statement because PgBouncer rejects it as a startup parameter.
+  await client.query(`set idle_in_transaction_session_timeout = '60s'`);
+}
+
+/** A lost connection fails its query and leaves the pool. Unhandled, its event ends the process. */
+function ignoreConnectionError() {}

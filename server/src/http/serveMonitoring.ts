@@ -1,11 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { Gauge, Histogram, Registry } from 'prom-client';
 import { z } from 'zod';
 import type { Database } from '../db/Database';
 import type { Storage } from '../media/storage/Storage';
+import { Refusal } from '../Refusal';
 import type { App } from './App';
 import { routeOf } from './logging';
 
+const READINESS_TIMEOUT_MS = 5000;
 const healthy = { 200: z.object({ ok: z.boolean() }) };
 
 export function serveMonitoring(app: App, db: Database, storage: Storage): void {
@@ -22,7 +25,9 @@ export function serveMonitoring(app: App, db: Database, storage: Storage): void 
     config: { access: 'public' },
     schema: { summary: 'Whether the database and the storage answer', response: healthy },
     async handler() {
-      await Promise.all([sql`select 1`.execute(db), storage.check()]);
+      const checks = Promise.all([sql`select 1`.execute(db), storage.check()]);
+      const timeout = sleep(READINESS_TIMEOUT_MS, 'timeout', { ref: false });
+      if ((await Promise.race([checks, timeout])) === 'timeout') throw new Refusal('unavailable');
       return { ok: true };
     },
   });

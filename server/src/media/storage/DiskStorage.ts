@@ -3,7 +3,7 @@ import { access, constants, mkdir, open, readdir, rename, rm, stat } from 'node:
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { BytesMissing, type Progress, type Storage } from './Storage';
+import { BytesMissing, type Progress, type Storage, type StorageEntry } from './Storage';
 
 const UNFINISHED = '.part';
 const highWaterMark = 1024 * 1024;
@@ -53,16 +53,23 @@ export class DiskStorage implements Storage {
   }
 
   async read(key: string, start: number, end: number): Promise<Readable> {
-    const file = await open(join(this.root, key)).catch(rethrowMissing);
+    const path = join(this.root, key);
+    if ((await stat(path).catch(rethrowMissing)).size <= end) throw new BytesMissing();
+    const file = await open(path).catch(rethrowMissing);
     return file.createReadStream({ start, end, highWaterMark });
   }
 
-  async *list(folder: string): AsyncIterable<{ key: string; size: number }> {
-    const names = await readdir(join(this.root, folder), { recursive: true }).catch(allowMissing);
-    for (const key of (names ?? []).map((name) => folder + name)) {
+  async *list(directory: string): AsyncIterable<StorageEntry> {
+    for (const key of await this.listPaths(directory)) {
       const entry = await stat(join(this.root, key)).catch(allowMissing);
-      if (entry?.isFile() && !key.endsWith(UNFINISHED)) yield { key, size: entry.size };
+      if (entry?.isFile() && !key.endsWith(UNFINISHED))
+        yield { key, size: entry.size, modifiedAtMs: entry.mtimeMs };
     }
+  }
+
+  async *listUnfinished(directory: string): AsyncIterable<string> {
+    for (const path of await this.listPaths(directory))
+      if (path.endsWith(UNFINISHED)) yield path.slice(0, -UNFINISHED.length);
   }
 
   async remove(keyOrFolder: string): Promise<void> {
@@ -70,10 +77,19 @@ export class DiskStorage implements Storage {
     // In this order, a file that is being finished cannot slip between the two.
     await rm(path + UNFINISHED, { force: true });
     await rm(path, { force: true, recursive: true });
+    // The caller deletes the database row next, so a power cut must not undo the removal.
+    if (await stat(dirname(path)).catch(allowMissing)) await syncFolderOf(path);
   }
 
   check(): Promise<void> {
     return access(this.root, constants.W_OK);
+  }
+
+  /** Everything in and below `directory`, relative to the root. */
+  private async listPaths(directory: string) {
+    const path = join(this.root, directory);
+    const names = await readdir(path, { recursive: true }).catch(allowMissing);
+    return (names ?? []).map((name) => directory + name);
   }
 }
 

@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { UPLOAD_PART_BYTES } from '@diary/protocol';
 import type { Settings } from '../../settings';
-import { BytesMissing, type Progress, type Storage } from './Storage';
+import { BytesMissing, type Progress, type Storage, type StorageEntry } from './Storage';
 
 /**
  * Every file is a multipart upload, so once it is removed no late request can bring it back.
@@ -65,32 +65,46 @@ export class S3Storage implements Storage {
   }
 
   async read(Key: string, start: number, end: number): Promise<Readable> {
-    const { Body } = await this.s3
+    const { Body, ContentLength } = await this.s3
       .getObject({ ...this.bucket, Key, Range: `bytes=${start}-${end}` })
       .catch(rethrowMissing);
-    return Body as Readable;
+    const body = Body as Readable;
+    if (ContentLength === end - start + 1) return body;
+    body.destroy();
+    throw new BytesMissing();
   }
 
-  async *list(Prefix: string): AsyncIterable<{ key: string; size: number }> {
+  async *list(Prefix: string): AsyncIterable<StorageEntry> {
     for await (const page of paginateListObjectsV2({ client: this.s3 }, { ...this.bucket, Prefix }))
-      for (const { Key = '', Size = 0 } of page.Contents ?? []) yield { key: Key, size: Size };
+      for (const { Key = '', Size = 0, LastModified } of page.Contents ?? [])
+        yield { key: Key, size: Size, modifiedAtMs: LastModified?.getTime() ?? 0 };
+  }
+
+  async *listUnfinished(Prefix: string): AsyncIterable<string> {
+    for (const { Key = '' } of await this.listMultipartUploads(Prefix)) yield Key;
   }
 
   async remove(Prefix: string): Promise<void> {
-    const { Uploads = [], IsTruncated } = await this.s3.listMultipartUploads({
-      ...this.bucket,
-      Prefix,
-    });
-    for (const { Key, UploadId } of Uploads)
+    for (const { Key, UploadId } of await this.listMultipartUploads(Prefix))
       await this.s3.abortMultipartUpload({ ...this.bucket, Key, UploadId }).catch(allowMissing);
-    if (IsTruncated && Uploads.length > 0) return this.remove(Prefix);
-
     for await (const { key } of this.list(Prefix))
       await this.s3.deleteObject({ ...this.bucket, Key: key });
   }
 
   async check(): Promise<void> {
     await this.s3.headBucket(this.bucket);
+  }
+
+  /** The SDK has no paginator for this operation. */
+  private async listMultipartUploads(Prefix: string) {
+    let page = await this.s3.listMultipartUploads({ ...this.bucket, Prefix });
+    const uploads = page.Uploads ?? [];
+    while (page.IsTruncated) {
+      const markers = { KeyMarker: page.NextKeyMarker, UploadIdMarker: page.NextUploadIdMarker };
+      page = await this.s3.listMultipartUploads({ ...this.bucket, Prefix, ...markers });
+      uploads.push(...(page.Uploads ?? []));
+    }
+    return uploads;
   }
 
   private async addPart(Key: string, { received, receipts }: Progress, Body: Buffer) {
@@ -117,7 +131,8 @@ async function* inParts(body: AsyncIterable<Buffer>) {
 }
 
 function allowMissing(error: Error): undefined {
-  if (!['NotFound', 'NoSuchKey', 'NoSuchUpload', 'InvalidPart'].includes(error.name)) throw error;
+  const names = ['NotFound', 'NoSuchKey', 'NoSuchUpload', 'InvalidPart', 'InvalidRange'];
+  if (!names.includes(error.name)) throw error;
 }
 
 function rethrowMissing(error: Error): never {

@@ -7,6 +7,12 @@ export interface Progress {
   receipts: string[];
 }
 
+export interface StorageEntry {
+  key: string;
+  size: number;
+  modifiedAtMs: number;
+}
+
 /** The storage answered, and does not have the bytes. */
 export class BytesMissing extends Error {
   override name = 'BytesMissing';
@@ -21,10 +27,12 @@ export interface Storage {
   finish(key: string, progress: Progress): Promise<void>;
   /** Whether the file is durably in place, at that size. */
   isFinished(key: string, size: number): Promise<boolean>;
-  /** From `start` to `end`, both included. */
+  /** From `start` to `end`, both included. Rejects with `BytesMissing` if the file is shorter. */
   read(key: string, start: number, end: number): Promise<Readable>;
-  /** The finished files in and below a folder. */
-  list(folder: string): AsyncIterable<{ key: string; size: number }>;
+  /** The finished files in and below `directory`. */
+  list(directory: string): AsyncIterable<StorageEntry>;
+  /** The keys of the unfinished files in and below `directory`. */
+  listUnfinished(directory: string): AsyncIterable<string>;
   /** Removes a key, or a folder if it ends in a slash, finished or not. Safe to repeat. */
   remove(keyOrFolder: string): Promise<void>;
   /** Rejects if the storage cannot be reached. */

@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
 import { connect, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { accountRoutes, metaPath } from '@diary/protocol';
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { findPostgres, query } from '../../dev/scripts/localPostgres';
 import { createTestSite } from '../support/server';
 import { call, digest, newAccount, secret, WireClient } from '../support/serverClient';
@@ -231,6 +231,13 @@ it('goes on running jobs after the database failed at the end of one', async () 
   await eventually(() => expect(logs.join()).toContain('"message":"53100"'));
   await sql('drop function fail cascade');
   await suite.runJob('sweepFiles');
+});
+
+it('prints no unstructured warning when it starts', async () => {
+  const warnSpy = vi.spyOn(console, 'warn');
+  onTestFinished(() => warnSpy.mockRestore());
+  await suite.server.restart();
+  expect(warnSpy).not.toHaveBeenCalled();
 });
 
 it('refuses an oversized JSON body', async () => {

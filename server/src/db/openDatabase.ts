@@ -19,6 +19,8 @@ export async function openDatabase(settings: Settings): Promise<{ db: Database; 
     onConnect: configureConnection,
   });
   pool.on('error', ignoreConnectionError);
+  // graphile-worker warns on standard error unless the pool has this listener too.
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const provider = { getMigrations: async () => migrations };

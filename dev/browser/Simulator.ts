@@ -11,6 +11,7 @@ export interface PhoneSettings {
   freeBytes: number | null;
   passcode: boolean;
   notificationsAllowed: boolean;
+  fontScale: number;
 }
 
 /** Each is a phone of its own, which knows nothing of the other's accounts. */
@@ -40,6 +41,7 @@ export class Simulator {
       freeBytes: 20e9,
       passcode: true,
       notificationsAllowed: true,
+      fontScale: 1,
       ...(JSON.parse(localStorage.getItem(`${profile}/settings`) ?? '{}') as object),
     };
     makeAutoObservable(this, {

@@ -6,7 +6,7 @@ export function LinkBanner({ link }: { link: string }): ReactNode {
   const [gone, setGone] = useState(false);
   if (gone) return null;
   return (
-    <p className="simulator banner" aria-live="polite" onAnimationEnd={() => setGone(true)}>
+    <p className="simulator banner" role="status" onAnimationEnd={() => setGone(true)}>
       {link === SYSTEM_SETTINGS
         ? 'A phone would open its settings. Here, permissions are behind the icon in the address bar.'
         : `A phone would now open ${link}`}

@@ -11,6 +11,7 @@ const CHOICES: Choices = {
   freeBytes: { legend: 'Free space', options: { '20 GB': 20e9, '150 MB': 150e6, Unknown: null } },
   passcode: { legend: 'Unlock prompt', options: { Asks: true, 'No passcode': false } },
   notificationsAllowed: { legend: 'Notifications', options: { Allowed: true, Refused: false } },
+  fontScale: { legend: 'Text size', options: { '100%': 1, '150%': 1.5, '200%': 2 } },
 };
 
 const when = new Intl.DateTimeFormat(undefined, {

@@ -12,8 +12,10 @@ import { localBackend } from '../local/localBackend';
 import { addEntries } from '../sample/addEntries';
 import { allowKeyboardProps } from './allowKeyboardProps';
 import { DevPage } from './DevPage';
+import { enableSpaceKeyPress } from './enableSpaceKeyPress';
 import { keepForOffline } from './keepForOffline';
 import { SampleDiaryButton } from './SampleDiaryButton';
+import { simulateFontScale } from './simulateFontScale';
 import { takeOverFromOtherTabs } from './takeOverFromOtherTabs';
 
 declare global {
@@ -29,10 +31,12 @@ export async function launchInBrowser(): Promise<ComponentType> {
   takeOverFromOtherTabs();
   keepForOffline();
   allowKeyboardProps();
+  enableSpaceKeyPress();
 
   // An exported page serves many tests, each with a server of its own, so it is told at run time.
   const defaultAddress = localStorage.getItem('server') ?? process.env.EXPO_PUBLIC_DEV_SERVER;
   const simulator = new Simulator(defaultAddress ? 'with-server' : 'local');
+  simulateFontScale(simulator);
   const ports = await browserPorts(simulator);
   const fetch = simulatedFetch(simulator);
   const backend = defaultAddress

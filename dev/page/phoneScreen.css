@@ -58,6 +58,23 @@ body :not(.panel) {
   isolation: isolate;
 }
 
+/* A browser tabs into transparent elements, and lets their children opt back in to pointer events. */
+[data-testid='layer'][aria-hidden='true'],
+[data-testid='layer'][aria-hidden='true'] * {
+  visibility: hidden !important;
+}
+
+/* Set by simulateFontScale.ts. */
+[style*='--scaled-font-size'] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .native-view {
   pointer-events: none;
 }

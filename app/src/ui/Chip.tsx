@@ -3,7 +3,9 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { radius, useTheme } from './theme';
+import { useTheme } from './theme';
+
+const CHIP_HEIGHT = 38;
 
 interface Props {
   label: string;
@@ -35,16 +37,16 @@ export function Chip({
       <Row
         gap={4}
         style={{
-          minHeight: 38,
+          minHeight: CHIP_HEIGHT,
           paddingHorizontal: 14,
           justifyContent: 'center',
-          borderRadius: radius.round,
+          borderRadius: CHIP_HEIGHT / 2,
           borderWidth: 1,
           borderColor: selected ? theme.accent : theme.line,
           backgroundColor: selected ? theme.accent : theme.surface,
         }}
       >
-        <Text variant="small" tone={tone} numberOfLines={1}>
+        <Text variant="small" tone={tone}>
           {label}
         </Text>
         {icon && <Icon name={icon} size={16} tone={tone} />}

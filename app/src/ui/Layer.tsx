@@ -1,12 +1,20 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 export const OutOfSight = createContext(false);
 
 /** True under the lock, Presentation or Help now, and while the app is away. Players and sheets heed it. */
 export const useOutOfSight = (): boolean => useContext(OutOfSight);
 
-/** A full-screen layer. While covered it keeps its state, and cannot be seen, spoken or focused. */
+const CoveredContext = createContext(false);
+
+/** True inside a covered layer. Controls disable themselves, because a hardware keyboard ignores `pointerEvents`. */
+export const useIsCovered = (): boolean => useContext(CoveredContext);
+
+/** Not `display: 'none'`: on iOS, Fabric unmounts such a subtree's native views, a recording camera included. */
+const hiddenStyle: ViewStyle = { opacity: 0, pointerEvents: 'none' };
+
+/** A full-screen layer. While `covered`, it stays mounted but is invisible, untouchable and hidden from screen readers. */
 export function Layer({
   covered = false,
   children,
@@ -15,11 +23,20 @@ export function Layer({
   children: ReactNode;
 }): ReactNode {
   const outOfSight = useOutOfSight();
+  const isParentCovered = useIsCovered();
   return (
     <OutOfSight value={outOfSight || covered}>
-      <View aria-hidden={covered} style={[StyleSheet.absoluteFill, covered && { display: 'none' }]}>
-        {children}
-      </View>
+      <CoveredContext value={isParentCovered || covered}>
+        <View
+          testID="layer"
+          aria-hidden={covered}
+          // View flattening would reparent the native children each time `covered` changes.
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, covered && hiddenStyle]}
+        >
+          {children}
+        </View>
+      </CoveredContext>
     </OutOfSight>
   );
 }

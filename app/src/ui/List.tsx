@@ -6,6 +6,7 @@ import { Column, Row } from './layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { radius, useTheme } from './theme';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 /** A card of rows, under a heading. */
 export function List({ title, children }: { title?: string; children: ReactNode }): ReactNode {
@@ -39,10 +40,12 @@ function Line({
   urgent,
   children,
 }: Words & { children?: ReactNode }): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
-    <Row gap={12} style={{ minHeight: 52, paddingVertical: 8 }}>
-      {icon && <Icon name={icon} tone={urgent ? 'urgent' : 'accent'} />}
-      <Column gap={0} grow>
+    <Row wrap={isCompact} gap={12} style={{ minHeight: 52, paddingVertical: 8 }}>
+      {icon && !isCompact && <Icon name={icon} tone={urgent ? 'urgent' : 'accent'} />}
+      {/* In the compact layout a chevron stays beside the text, and a wider control wraps below it. */}
+      <Column gap={0} grow style={isCompact && { flexBasis: '80%' }}>
         <Text variant="strong" tone={urgent ? 'urgent' : 'text'}>
           {title}
         </Text>
@@ -115,5 +118,33 @@ export function ChoiceRow({ role, checked, onPress, ...words }: ChoiceProps): Re
         <Icon name={checked ? on : off} size={24} tone={checked ? 'accent' : 'muted'} />
       </Line>
     </Tap>
+  );
+}
+
+interface RadioGroupProps<T> {
+  label: string;
+  options: (readonly [value: T, title: string])[];
+  value: T;
+  onChange: (value: T) => void;
+}
+
+export function RadioGroup<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: RadioGroupProps<T>): ReactNode {
+  return (
+    <Column role="radiogroup" aria-label={label} gap={0}>
+      {options.map(([option, title]) => (
+        <ChoiceRow
+          key={option}
+          role="radio"
+          title={title}
+          checked={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </Column>
   );
 }

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Column, Row } from './layout';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Text } from './Text';
 import { GUTTER, useTheme } from './theme';
 
@@ -31,18 +32,17 @@ export function Screen({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = aboveTabs ? 0 : insets.bottom;
 
   return (
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      // The keyboard's height includes the bottom inset, which the content already has as padding.
+      keyboardVerticalOffset={-bottomInset}
       style={{ flex: 1, backgroundColor: theme.background }}
     >
-      <Column
-        grow
-        gap={0}
-        style={{ paddingTop: insets.top + 8, paddingBottom: aboveTabs ? 0 : insets.bottom }}
-      >
+      <Column grow gap={0} style={{ paddingTop: insets.top + 8, paddingBottom: bottomInset }}>
         {(title !== undefined || onBack || action) && (
           <Row
             wrap
@@ -68,13 +68,11 @@ export function Screen({
           </Row>
         )}
         {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          <KeyboardAwareScrollView
             contentContainerStyle={{ flexGrow: 1, gap: 12, padding: GUTTER, paddingTop: 4 }}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <Column grow gap={0}>
             {children}

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { useOutOfSight } from './Layer';
 import { Column, Row } from './layout';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Text } from './Text';
 import { GUTTER, overlay, useTheme } from './theme';
 
@@ -21,6 +22,8 @@ interface Props {
 export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  // `KeyboardAvoidingView` ignores a keyboard that was shown before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   if (useOutOfSight()) return null;
 
   return (
@@ -31,7 +34,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: overlay.scrim }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1, backgroundColor: overlay.scrim }}
+      >
         <View
           style={{ flex: 1, minHeight: insets.top + 24 }}
           onStartShouldSetResponder={() => true}
@@ -53,14 +60,12 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
             <Text variant="heading">{title}</Text>
             <IconButton label="Close" icon="close" tone="muted" onPress={onClose} />
           </Row>
-          <ScrollView
-            tabIndex={0}
+          <KeyboardAwareScrollView
             style={{ flexGrow: 0 }}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ gap: 12, paddingHorizontal: GUTTER, paddingVertical: 4 }}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
           {footer ? (
             <Column gap={4} style={{ paddingHorizontal: GUTTER, paddingTop: 16 }}>
               {footer}

@@ -13,13 +13,12 @@ export function TagPill({ name, color }: Props): ReactNode {
   return (
     <Text
       variant="caption"
-      numberOfLines={1}
       style={{
         color: ink,
         backgroundColor: fill,
         paddingHorizontal: 10,
         paddingVertical: 3,
-        borderRadius: radius.round,
+        borderRadius: radius.picture,
         overflow: 'hidden',
       }}
     >

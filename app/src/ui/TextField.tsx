@@ -1,10 +1,15 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { lengthOf } from '../core/diary/text';
+import { FocusedInputContext } from './KeyboardAwareScrollView';
+import { useIsCovered } from './Layer';
 import { Column, Row } from './layout';
 import { Problem } from './Problem';
 import { Text } from './Text';
 import { radius, TOUCH, typography, useTheme } from './theme';
+
+/** Longer text scrolls inside its field, so that the line being typed stays above the keyboard. */
+const MAX_MULTILINE_HEIGHT = 192;
 
 interface Props extends Omit<TextInputProps, 'maxLength'> {
   ref?: Ref<TextInput>;
@@ -35,7 +40,10 @@ export function TextField({
 }: Props): ReactNode {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
+  const focusedInputRef = useContext(FocusedInputContext);
+  const isCovered = useIsCovered();
   const length = lengthOf(value);
+  const borderColor = error ? theme.urgent : focused ? theme.accent : theme.line;
 
   return (
     <Column gap={4}>
@@ -52,7 +60,10 @@ export function TextField({
           paddingRight: after ? 0 : 14,
           borderRadius: radius.field,
           borderWidth: 1,
-          borderColor: error ? theme.urgent : focused ? theme.accent : theme.line,
+          borderColor,
+          outlineColor: borderColor,
+          outlineStyle: 'solid',
+          outlineWidth: focused ? 1 : 0,
           backgroundColor: theme.surface,
         }}
       >
@@ -64,14 +75,17 @@ export function TextField({
           selectionColor={theme.accent}
           keyboardAppearance={theme.dark ? 'dark' : 'light'}
           {...props}
+          readOnly={props.readOnly || isCovered}
           value={value}
           onChangeText={(typed) => onChangeText(within(Math.max(limit, length), value, typed))}
           onFocus={(event) => {
             setFocused(true);
+            if (focusedInputRef) focusedInputRef.current = event.currentTarget;
             props.onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
+            if (focusedInputRef?.current === event.currentTarget) focusedInputRef.current = null;
             props.onBlur?.(event);
           }}
           style={[
@@ -86,7 +100,12 @@ export function TextField({
             },
             // iOS sets a single line too low when it is given a line height.
             props.multiline
-              ? { minHeight: 96, paddingVertical: 12, verticalAlign: 'top' }
+              ? {
+                  minHeight: 96,
+                  maxHeight: MAX_MULTILINE_HEIGHT,
+                  paddingVertical: 12,
+                  verticalAlign: 'top',
+                }
               : { lineHeight: undefined },
             style,
           ]}

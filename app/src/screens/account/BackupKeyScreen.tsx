@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { ageIdentity } from '../../core/encryption/ageIdentity';
 import { Card } from '../../ui/Card';
+import { InfoRow } from '../../ui/InfoRow';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useCore } from '../context';
 import { useRoutes } from '../routes';
 import { CopyButton } from './CopyButton';
 import { PasswordGate } from './PasswordGate';
-import { Point } from './Point';
 
 const TITLE = 'Backup key';
 
@@ -38,12 +38,12 @@ export function BackupKeyScreen(): ReactNode {
         <CopyButton text={identity} />
       </Card>
       <Card soft>
-        <Point icon="laptop-outline">
+        <InfoRow icon="laptop-outline">
           {'Save it as key.txt on a computer, then run:\nage -d -i key.txt -o video.mp4 FILE'}
-        </Point>
-        <Point icon="eye-off-outline">
+        </InfoRow>
+        <InfoRow icon="eye-off-outline">
           Keep it to yourself. It never changes, even when your password does.
-        </Point>
+        </InfoRow>
       </Card>
     </Screen>
   );

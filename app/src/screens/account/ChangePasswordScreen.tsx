@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { Button, TextButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Problem } from '../../ui/Problem';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useCore } from '../context';
 import { useRoutes } from '../routes';
-import { NewPasswordField, PasswordField } from './fields';
+import { ForgotPasswordButton, NewPasswordField, PasswordField } from './fields';
 import { ForgottenPassword } from './ForgottenPassword';
 import { useRequest } from './useRequest';
 
@@ -53,12 +53,7 @@ export function ChangePasswordScreen(): ReactNode {
         onChangeText={changing(setPassword)}
         onSubmitEditing={submit}
       />
-      <TextButton
-        small
-        label="Forgot password?"
-        onPress={() => setForgotten(true)}
-        style={{ alignSelf: 'flex-start' }}
-      />
+      <ForgotPasswordButton onPress={() => setForgotten(true)} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { InfoRow } from '../../ui/InfoRow';
 import { ChoiceRow, List } from '../../ui/List';
 import { Problem } from '../../ui/Problem';
 import { Screen } from '../../ui/Screen';
@@ -9,7 +10,6 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useCore } from '../context';
 import { EmailField, NewPasswordField } from './fields';
-import { Point } from './Point';
 import { useRequest } from './useRequest';
 
 interface Props {
@@ -112,14 +112,14 @@ export const ForgottenPassword = observer(function ForgottenPassword({
       />
       {!slotHolder && (
         <Card title="No recovery code?" style={{ marginTop: 8 }}>
-          <Point icon="phone-portrait-outline">
+          <InfoRow icon="phone-portrait-outline">
             Another phone that is still signed in can set a new password, under Change password in
             Settings.
-          </Point>
-          <Point icon="mail-outline">
+          </InfoRow>
+          <InfoRow icon="mail-outline">
             Without either, nobody can open the backup. Whoever runs your server can erase the
             account, so that you can use your email again after seven days.
-          </Point>
+          </InfoRow>
         </Card>
       )}
     </Screen>

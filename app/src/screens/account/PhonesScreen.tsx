@@ -1,6 +1,6 @@
 import type { AccountStatus } from '@diary/protocol';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, TextButton } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
@@ -9,8 +9,9 @@ import { Problem } from '../../ui/Problem';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useCore } from '../context';
-import { useRoutes } from '../routes';
 import { useDateOf } from './useDateOf';
+import { useRoutes } from '../routes';
+import { useMountEffect } from '../useMountEffect';
 import { useRequest } from './useRequest';
 
 type Phone = AccountStatus['devices'][number];
@@ -22,8 +23,7 @@ export const PhonesScreen = observer(function PhonesScreen() {
   const [leaving, setLeaving] = useState<Phone | null>(null);
   const { complaint, run } = useRequest();
   const load = () => run(async () => signedIn?.refreshStatus());
-  const loadOnOpening = useEffectEvent(load);
-  useEffect(() => loadOnOpening(), []);
+  useMountEffect(load);
 
   const isThis = ({ id }: Phone) => id === signedIn?.record.deviceId;
   const lastUsed = (phone: Phone) => `Last used ${dateOf(phone.lastSeenAt)}`;

@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Preferences } from '../../core/diary/records';
 import { Button, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Confirm } from '../../ui/Confirm';
+import { InfoRow } from '../../ui/InfoRow';
 import { Row } from '../../ui/layout';
 import { Problem } from '../../ui/Problem';
 import { Screen } from '../../ui/Screen';
@@ -11,10 +12,10 @@ import { Text } from '../../ui/Text';
 import { useCore, useSession } from '../context';
 import { useRoutes } from '../routes';
 import { useAttempt } from '../useAttempt';
+import { useMountEffect } from '../useMountEffect';
 import { CopyButton } from './CopyButton';
 import { isFirstOffer } from './isFirstOffer';
 import { PasswordGate } from './PasswordGate';
-import { Point } from './Point';
 import { useRequest } from './useRequest';
 
 const TITLE = 'Recovery code';
@@ -31,8 +32,9 @@ export const RecoveryCodeScreen = observer(function RecoveryCodeScreen() {
 
   const mark = (recoveryCode: Preferences['recoveryCode']) =>
     attempt(() => session.diary.setPreferences({ recoveryCode }));
-  const endOffer = useEffectEvent(() => void (firstOffer && mark('later')));
-  useEffect(() => endOffer(), []);
+  useMountEffect(() => {
+    if (firstOffer) mark('later');
+  });
 
   if (!firstOffer && password === null) {
     const reason = 'This code can open your diary, so enter your password to see it.';
@@ -64,13 +66,15 @@ export const RecoveryCodeScreen = observer(function RecoveryCodeScreen() {
       {code ? (
         <CodeCard code={code} />
       ) : (
-        <Problem>The server&apos;s copy of your code is damaged. Make a new one.</Problem>
+        <Problem>The server’s copy of your code is damaged. Make a new one.</Problem>
       )}
       <Card soft>
-        <Point icon="create-outline">
+        <InfoRow icon="create-outline">
           Write it down, or keep it in a password manager: somewhere that is not only this phone.
-        </Point>
-        <Point icon="eye-off-outline">Keep it to yourself. It is as good as your password.</Point>
+        </InfoRow>
+        <InfoRow icon="eye-off-outline">
+          Keep it to yourself. It is as good as your password.
+        </InfoRow>
       </Card>
       {password !== null && (
         <TextButton label="Make a new code" onPress={() => setReplacing(true)} />

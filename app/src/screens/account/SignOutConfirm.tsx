@@ -4,10 +4,10 @@ import { counted } from '../../core/diary/text';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Confirm } from '../../ui/Confirm';
+import { InfoRow } from '../../ui/InfoRow';
 import { Problem } from '../../ui/Problem';
 import { useCore, useSession } from '../context';
 import { useRoutes } from '../routes';
-import { Point } from './Point';
 import { useRequest } from './useRequest';
 
 export const SignOutConfirm = observer(function SignOutConfirm({
@@ -35,20 +35,20 @@ export const SignOutConfirm = observer(function SignOutConfirm({
     >
       {connected && (waitingCount > 0 || !backup.reachable || backup.problem !== null) && (
         <Card>
-          <Point urgent icon="cloud-offline-outline">
+          <InfoRow urgent icon="cloud-offline-outline">
             {waitingCount > 0
               ? `${counted(waitingCount, 'clip exists', 'clips exist')} only on this phone.`
               : 'Your latest changes may exist only on this phone.'}{' '}
             Backing up stops until you sign in here again.
-          </Point>
+          </InfoRow>
         </Card>
       )}
       {connected && diary.preferences.recoveryCode !== 'saved' && (
         <Card gap={12}>
-          <Point urgent icon="key-outline">
+          <InfoRow urgent icon="key-outline">
             You have not saved a recovery code. If you forget your password after signing out,
             nobody can let you back in.
-          </Point>
+          </InfoRow>
           <Button
             kind="secondary"
             label="Get my recovery code"

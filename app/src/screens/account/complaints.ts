@@ -32,9 +32,9 @@ export const usualComplaints: Complaints = {
   'no-passcode': { form: 'This phone no longer has a passcode. Use your recovery code instead.' },
   'rate-limited': { form: 'That was a lot of tries. Wait 15 minutes, then try again.' },
   'damaged-key': {
-    form: "The server's copy of your key is damaged. Set a new password from a signed-in phone, or with your recovery code.",
+    form: 'The server’s copy of your key is damaged. Set a new password from a signed-in phone, or with your recovery code.',
   },
-  unreachable: { form: "Can't reach the server. Check your connection, then try again." },
+  unreachable: { form: 'The server could not be reached. Check your connection, then try again.' },
   unauthorized: { form: 'This phone needs to sign in again first.' },
   unavailable: serverTrouble,
   internal: serverTrouble,

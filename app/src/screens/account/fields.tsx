@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { MIN_PASSWORD_LENGTH } from '../../core/account/passwordRules';
-import { IconButton } from '../../ui/Button';
+import { IconButton, TextButton } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
 
 export const PASSWORD_ADVICE = `At least ${MIN_PASSWORD_LENGTH} characters. Three unrelated words work well.`;
@@ -51,6 +51,17 @@ export function NewPasswordField(props: Props): ReactNode {
       autoComplete="new-password"
       hint={PASSWORD_ADVICE}
       {...props}
+    />
+  );
+}
+
+export function ForgotPasswordButton({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <TextButton
+      small
+      label="Forgot password?"
+      onPress={onPress}
+      style={{ alignSelf: 'flex-start' }}
     />
   );
 }

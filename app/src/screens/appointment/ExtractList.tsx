@@ -4,7 +4,6 @@ import { runningTime, type Extract } from '../../core/appointment/bounds';
 import { Preparation } from '../../core/appointment/Preparation';
 import { problemWords } from '../../core/backup/problems';
 import { counted } from '../../core/diary/text';
-import { exerciseById } from '../../core/exercises/catalogue';
 import { Button, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { formatDuration } from '../../ui/formats';
@@ -13,7 +12,9 @@ import { Column, Row } from '../../ui/layout';
 import { Problem } from '../../ui/Problem';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { useFormats, useSession } from '../context';
+import { getEntryTitle } from '../entry/getEntryTitle';
 import { Thumbnail } from '../entry/Thumbnail';
 import { useRoutes } from '../routes';
 import { MovableRow } from './MovableRow';
@@ -55,25 +56,23 @@ const ExtractRow = observer(function ExtractRow({
 }) {
   const { appointment } = useSession();
   const navigation = useRoutes();
+  const isCompact = useIsCompactLayout();
   const { clip } = extract;
   const date = useFormats().day(clip.day);
-  const title = clip.private
-    ? 'Private clip'
-    : clip.title || exerciseById(clip.exerciseId)?.title || 'Free recording';
+  const title = getEntryTitle(clip);
   const part = clip.private ? 'Left out while it is private' : partWords(extract);
 
   return (
     <MovableRow
       label={`${title}, ${date}, ${part}`}
       onPress={() => navigation.navigate('Extract', { clipId: clip.id })}
-
       name={title}
       index={index}
       count={appointment.extracts.length}
       onMove={(by) => appointment.moveClip(clip, by)}
     >
       <Row gap={12}>
-        <Thumbnail clip={clip} width={56} />
+        {!isCompact && <Thumbnail clip={clip} width={56} />}
         <Column grow gap={0}>
           <Text variant="strong" numberOfLines={2}>
             {title}

@@ -2,14 +2,12 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { runningTime } from '../../core/appointment/bounds';
 import { counted } from '../../core/diary/text';
-import { Button } from '../../ui/Button';
 import { formatDuration } from '../../ui/formats';
 import { ChoiceRow, List, ListRow, SwitchRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useFormats, useSession } from '../context';
-import { DateChoices } from '../diary/DateChoices';
+import { DateRangeSheet } from '../dates/DateRangeSheet';
 import { StartButton } from '../presentation/StartButton';
 import type { ScreenProps } from '../routes';
 import { useAttempt } from '../useAttempt';
@@ -55,10 +53,10 @@ export const SummaryScreen = observer(function SummaryScreen({
         />
       </List>
       {picking && (
-        <Sheet
-          title="Dates"
+        <DateRangeSheet
+          value={range.from === null ? null : range}
+          onChange={(selectedRange) => choose({ range: selectedRange ?? { from: null, to: null } })}
           onClose={() => setPicking(false)}
-          footer={<Button label="Done" onPress={() => setPicking(false)} />}
         >
           {past.length > 0 && (
             <ChoiceRow
@@ -68,11 +66,7 @@ export const SummaryScreen = observer(function SummaryScreen({
               onPress={() => choose({ range: null })}
             />
           )}
-          <DateChoices
-            value={range.from === null ? null : range}
-            onChange={(chosen) => choose({ range: chosen ?? { from: null, to: null } })}
-          />
-        </Sheet>
+        </DateRangeSheet>
       )}
       <FinishSheet open={appointment.presented} onClose={() => appointment.setPresented(false)} />
     </Screen>

@@ -95,7 +95,7 @@ const EntryRow = observer(function EntryRow({ entry }: { entry: Entry }) {
       <EntryCard
         entry={entry}
         showsYear={sort !== 'newest' && sort !== 'oldest'}
-        chosen={playlist?.includes(entry.id)}
+        selected={playlist?.includes(entry.id)}
         disabled={playlist !== null && (entry.private || !isClip(entry))}
         onPress={({ id }) =>
           playlist

@@ -6,10 +6,10 @@ import { categories, categoryNames } from '../../core/exercises/catalogue';
 import { Button } from '../../ui/Button';
 import { Chip, Chips } from '../../ui/Chip';
 import { Column } from '../../ui/layout';
-import { ChoiceRow } from '../../ui/List';
+import { ChoiceRow, RadioGroup } from '../../ui/List';
 import { Sheet } from '../../ui/Sheet';
 import { useFormats, useSession } from '../context';
-import { DateChoices } from './DateChoices';
+import { DateRangeSheet } from '../dates/DateRangeSheet';
 import { TagChoices } from './TagChoices';
 import { toggled } from './toggled';
 
@@ -28,6 +28,7 @@ export const FilterChips = observer(function FilterChips() {
   const { filter, sort } = browsing;
   const close = (): void => setOpen(null);
 
+  const getCloseLabel = (): string => `Show ${counted(browsing.matchCount, 'entry', 'entries')}`;
   const chosen = {
     Tags: filter.tagIds.map((id) => diary.tags.byId.get(id)?.name).join(' + '),
     Exercise: filter.categories.map((category) => categoryNames[category]).join(', '),
@@ -61,35 +62,33 @@ export const FilterChips = observer(function FilterChips() {
         />
       )}
 
-      {open && (
+      {open === 'Sort' && (
+        <Sheet title="Sort" onClose={close}>
+          <RadioGroup
+            label="Order"
+            options={Object.entries(sortNames) as [Sort, string][]}
+            value={sort}
+            onChange={(selectedSort) => {
+              browsing.setSort(selectedSort);
+              close();
+            }}
+          />
+        </Sheet>
+      )}
+      {open === 'Dates' && (
+        <DateRangeSheet
+          value={filter.days}
+          onChange={(days) => browsing.refine({ days })}
+          closeLabel={getCloseLabel()}
+          onClose={close}
+        />
+      )}
+      {(open === 'Tags' || open === 'Exercise') && (
         <Sheet
           title={open}
           onClose={close}
-          footer={
-            open !== 'Sort' && (
-              <Button
-                label={`Show ${counted(browsing.matchCount, 'entry', 'entries')}`}
-                onPress={close}
-              />
-            )
-          }
+          footer={<Button label={getCloseLabel()} onPress={close} />}
         >
-          {open === 'Sort' && (
-            <Column role="radiogroup" aria-label="Order" gap={0}>
-              {(Object.keys(sortNames) as Sort[]).map((choice) => (
-                <ChoiceRow
-                  key={choice}
-                  role="radio"
-                  title={sortNames[choice]}
-                  checked={choice === sort}
-                  onPress={() => {
-                    browsing.setSort(choice);
-                    close();
-                  }}
-                />
-              ))}
-            </Column>
-          )}
           {open === 'Tags' && <TagChoices onLeave={close} />}
           {open === 'Exercise' && (
             <Column gap={0}>
@@ -105,9 +104,6 @@ export const FilterChips = observer(function FilterChips() {
                 />
               ))}
             </Column>
-          )}
-          {open === 'Dates' && (
-            <DateChoices value={filter.days} onChange={(days) => browsing.refine({ days })} />
           )}
         </Sheet>
       )}

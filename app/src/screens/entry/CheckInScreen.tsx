@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { addDays, momentAt, momentOn, today, type Day } from '../../core/diary/days';
 import type { EntryFields } from '../../core/diary/Diary';
 import { blankForm } from '../../core/diary/form';
-import { DayCalendar } from '../../ui/Calendar';
 import { Chip, Chips } from '../../ui/Chip';
 import { Sheet } from '../../ui/Sheet';
 import { useFormats, useSession } from '../context';
+import { Calendar } from '../dates/Calendar';
 import { FormScreen } from './FormScreen';
 
 /** An entry with no video, for a day when the camera is too much. */
@@ -18,9 +18,10 @@ export function CheckInScreen(): ReactNode {
 
   const now = today(ports.clock);
   const yesterday = addDays(now, -1);
+  const selectedDay = earlierDay ?? now;
   const otherDay = earlierDay === yesterday ? null : earlierDay;
 
-  const choose = (day: Day): void => {
+  const selectDay = (day: Day): void => {
     setEarlierDay(day === now ? null : day);
     setPicking(false);
   };
@@ -46,13 +47,13 @@ export function CheckInScreen(): ReactNode {
           role="radio"
           label="Today"
           selected={earlierDay === null}
-          onPress={() => choose(now)}
+          onPress={() => selectDay(now)}
         />
         <Chip
           role="radio"
           label="Yesterday"
           selected={earlierDay === yesterday}
-          onPress={() => choose(yesterday)}
+          onPress={() => selectDay(yesterday)}
         />
         <Chip
           role="radio"
@@ -64,7 +65,11 @@ export function CheckInScreen(): ReactNode {
       </Chips>
       {picking && (
         <Sheet title="Which day?" onClose={() => setPicking(false)}>
-          <DayCalendar value={earlierDay ?? now} latest={now} onChange={choose} />
+          <Calendar
+            selectedRange={{ from: selectedDay, to: selectedDay }}
+            today={now}
+            onSelect={selectDay}
+          />
         </Sheet>
       )}
     </FormScreen>

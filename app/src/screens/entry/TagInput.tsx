@@ -42,6 +42,7 @@ export const TagInput = observer(function TagInput({
         value={tagText}
         limit={limits.tagName}
         readOnly={full}
+        style={full && { minWidth: 0 }}
         autoCapitalize="none"
         enterKeyHint="done"
         blurOnSubmit={tagText === ''}

@@ -10,10 +10,15 @@ interface UploadWords {
   urgent?: boolean;
 }
 
+/** The label for a remote-only clip while `backup.reachable` is false. */
+export const getUnavailableLabel = (isSignedIn: boolean): string =>
+  isSignedIn ? 'Available when online' : 'Available when signed in';
+
 /** Where a clip's video is, in words. */
 export function uploadWords(
   clip: Clip,
   { backup, clipFiles, device }: SessionContext,
+  isSignedIn: boolean,
 ): UploadWords {
   const here = clipFiles.hasVideo(clip);
   const upload = backup.uploads.stateOf(clip);
@@ -53,6 +58,8 @@ export function uploadWords(
   return {
     icon: 'phone-portrait-outline',
     title: 'Local',
-    detail: `Saved on this phone. It will be backed up ${when}.`,
+    detail: isSignedIn
+      ? `Saved on this phone. It will be backed up ${when}.`
+      : 'Saved on this phone. Nothing is backed up while you are signed out.',
   };
 }

@@ -4,7 +4,7 @@ import { countries, ELSEWHERE, HELPLINE_DIRECTORY, type Country } from '../../co
 import type { Help } from '../../core/care/Help';
 import { Button, TextButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
-import { ChoiceRow } from '../../ui/List';
+import { RadioGroup } from '../../ui/List';
 import { Problem } from '../../ui/Problem';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -32,20 +32,15 @@ export const Helplines = observer(function Helplines({ help }: { help: Help }) {
       </Row>
       {choosing && (
         <Sheet title="Where are you?" onClose={() => setChoosing(false)}>
-          <Column role="radiogroup" aria-label="Country" gap={0}>
-            {choices.map(({ code, name }) => (
-              <ChoiceRow
-                key={code}
-                role="radio"
-                title={name}
-                checked={code === (country?.code ?? ELSEWHERE)}
-                onPress={() => {
-                  help.chooseRegion(code);
-                  setChoosing(false);
-                }}
-              />
-            ))}
-          </Column>
+          <RadioGroup
+            label="Country"
+            options={choices.map(({ code, name }) => [code, name])}
+            value={country?.code ?? ELSEWHERE}
+            onChange={(code) => {
+              help.chooseRegion(code);
+              setChoosing(false);
+            }}
+          />
         </Sheet>
       )}
     </Column>

@@ -6,6 +6,7 @@ import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Problem } from '../../ui/Problem';
 import { Text } from '../../ui/Text';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
 import { useSession } from '../context';
 import { useReachOut } from './useReachOut';
 
@@ -72,10 +73,15 @@ function PlanCard({ title, invitation, onEdit, children }: CardProps): ReactNode
 
 function Person({ contact: { label, phoneText } }: { contact: Contact }): ReactNode {
   const { call, text, problem } = useReachOut();
+  const isCompact = useIsCompactLayout();
   return (
     <>
-      <Row gap={4} style={{ marginRight: -8 }}>
-        <Column grow gap={0}>
+      <Row wrap={isCompact} gap={4} style={{ marginRight: -8 }}>
+        <Column
+          grow
+          gap={0}
+          style={[{ alignItems: 'flex-start' }, isCompact && { flexBasis: '100%' }]}
+        >
           <Text variant="strong">{label}</Text>
           <Text variant="caption" tone="muted">
             {phoneText}

@@ -9,7 +9,7 @@ import { useFormats } from '../context';
 import { TimeAxis } from './Axis';
 import { Columns } from './Columns';
 import { SeriesCard } from './SeriesCard';
-import { useOpenDiary } from './useOpenDiary';
+import { useOpenDiary } from '../useOpenDiary';
 import { periodName } from './words';
 
 const describe = ({ clips }: Period): string => counted(clips, 'clip');

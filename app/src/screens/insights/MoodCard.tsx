@@ -3,7 +3,7 @@ import type { Graphs } from '../../core/insights/graphs';
 import type { Period } from '../../core/insights/series';
 import { MoodLine } from './MoodLine';
 import { SeriesCard } from './SeriesCard';
-import { useOpenDiary } from './useOpenDiary';
+import { useOpenDiary } from '../useOpenDiary';
 import { averageText, moodText } from './words';
 
 export function MoodCard({ graphs }: { graphs: Graphs }): ReactNode {

@@ -4,7 +4,7 @@ import type { Span } from '../../core/insights/units';
 import { TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { useOpenDiary } from './useOpenDiary';
+import { useOpenDiary } from '../useOpenDiary';
 import { countText, meanText } from './words';
 
 interface Props {

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Series } from '../../core/insights/series';
-import { IconButton } from '../../ui/Button';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Stepper } from '../../ui/Stepper';
 import { useFormats } from '../context';
 import { periodTick } from './words';
 
@@ -20,26 +18,18 @@ export function Pager({ title, series, onChange }: Props): ReactNode {
   if (!first || !last || (page === 0 && pages <= 1)) return null;
 
   return (
-    <Row spread gap={0} style={{ marginHorizontal: -12, marginBottom: -8 }}>
-      <IconButton
-        label={`${title}: earlier`}
-        icon="chevron-back"
-        tone="accent"
-        disabled={page >= pages - 1}
-        onPress={() => onChange(page + 1)}
-      />
-      <Text centered variant="label" aria-live="polite">
-        {unit === 'day' || unit === 'week'
+    <Stepper
+      label={title}
+      value={
+        unit === 'day' || unit === 'week'
           ? formats.range({ from: first.from, to: last.to })
-          : `${periodTick(first, unit, formats)} – ${periodTick(last, unit, formats)}`}
-      </Text>
-      <IconButton
-        label={`${title}: later`}
-        icon="chevron-forward"
-        tone="accent"
-        disabled={page === 0}
-        onPress={() => onChange(page - 1)}
-      />
-    </Row>
+          : `${periodTick(first, unit, formats)} – ${periodTick(last, unit, formats)}`
+      }
+      hasPrevious={page < pages - 1}
+      hasNext={page > 0}
+      onPrevious={() => onChange(page + 1)}
+      onNext={() => onChange(page - 1)}
+      style={{ marginHorizontal: -12, marginBottom: -8 }}
+    />
   );
 }

@@ -8,7 +8,7 @@ import { moodColors } from '../../ui/theme';
 import { Axis } from './Axis';
 import { Columns } from './Columns';
 import { GraphCard } from './GraphCard';
-import { useOpenDiary } from './useOpenDiary';
+import { useOpenDiary } from '../useOpenDiary';
 import { meanText, moodText } from './words';
 
 const noBar = { value: 0, figure: '–', color: 'transparent' };

@@ -9,7 +9,7 @@ import { Column } from '../../ui/layout';
 import { moodColors, useTheme } from '../../ui/theme';
 import { GraphCard } from './GraphCard';
 import { TagBar, type TagBarProps } from './TagBar';
-import { useOpenDiary } from './useOpenDiary';
+import { useOpenDiary } from '../useOpenDiary';
 import { countText, meanText, moodText } from './words';
 
 const AT_FIRST = 5;

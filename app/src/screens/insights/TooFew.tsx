@@ -32,7 +32,11 @@ export const TooFew = observer(function TooFew({ longer, onChoose }: Props) {
           onPress={() => onChoose(longer)}
         />
       )}
-      <RecordButton label="Record" onPress={() => navigation.popTo('Tabs', { screen: 'Record' })} />
+      <RecordButton
+        icon="videocam"
+        label="Record"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Record' })}
+      />
     </EmptyState>
   );
 });

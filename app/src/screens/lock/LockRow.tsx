@@ -9,7 +9,7 @@ export const LockRow = observer(function LockRow() {
     const outcome = await lock.setEnabled(on).catch(() => 'failed');
     if (outcome === 'failed') notices.problem('The app lock could not be changed. Try again.');
     if (outcome === 'unavailable') {
-      notices.problem("The app lock needs a passcode. Set one in your phone's settings first.");
+      notices.problem('The app lock needs a passcode. Set one in your phone’s settings first.');
     }
   }
 

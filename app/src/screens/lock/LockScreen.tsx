@@ -1,16 +1,17 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, useState } from 'react';
-import { Button, TextButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { useOutOfSight } from '../../ui/Layer';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/theme';
+import { useKeyboardShown } from '../../ui/useKeyboardShown';
+import { ForgotPasswordButton } from '../account/fields';
 import { ForgottenPassword } from '../account/ForgottenPassword';
 import { useCore } from '../context';
 import { HelpLink } from '../HelpLink';
 import { Sunrise } from '../welcome/Sunrise';
-import { useKeyboardShown } from '../welcome/useKeyboardShown';
 import { usePasswordUnlock } from './usePasswordUnlock';
 
 export const LockScreen = observer(function LockScreen() {
@@ -52,12 +53,7 @@ export const LockScreen = observer(function LockScreen() {
       {lock.needsPassword && (
         <Column gap={0}>
           {field}
-          <TextButton
-            small
-            label="Forgot password?"
-            onPress={() => setForgotten(true)}
-            style={{ alignSelf: 'flex-start' }}
-          />
+          <ForgotPasswordButton onPress={() => setForgotten(true)} />
         </Column>
       )}
     </Screen>

@@ -4,10 +4,10 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { AlwaysDark, overlay, radius } from '../../ui/theme';
+import { useInView } from '../useInView';
 import { Fit } from './Picture';
 import type { Playhead } from './Playhead';
 import { SeekBar } from './SeekBar';
-import { useInView } from './useInView';
 
 interface Props {
   playhead: Playhead;

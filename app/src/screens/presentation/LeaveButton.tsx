@@ -21,7 +21,6 @@ export function LeaveButton({ hold, onLeave }: Props): ReactNode {
 
   return (
     <>
-      {' '}
       <Tap
         label="Hold to leave"
         onPressIn={({ nativeEvent }) => {

@@ -12,9 +12,9 @@ import { Text } from '../../ui/Text';
 import { GUTTER, overlay, radius, useTheme } from '../../ui/theme';
 import { SummaryCards } from '../appointment/SummaryCards';
 import { useCore, useSession } from '../context';
-import { useHoldOpen } from '../record/useHoldOpen';
 import { useRoutes } from '../routes';
 import { useAttempt } from '../useAttempt';
+import { useHoldOpen } from '../useHoldOpen';
 import { ClipSlide } from './ClipSlide';
 import { LeaveButton } from './LeaveButton';
 import { useLongPress } from './useLongPress';
@@ -85,13 +85,13 @@ export const PresentationScreen = observer(function PresentationScreen() {
         />
       )}
       <Row
+        wrap
         spread
         role="banner"
         style={{ position: 'absolute', top: insets.top + 10, left: GUTTER, right: GUTTER }}
       >
         <Text
           variant="title"
-          numberOfLines={1}
           style={[
             { fontSize: 18, lineHeight: 24, paddingVertical: 12 },
             typeof slide === 'object' && {

@@ -9,7 +9,8 @@ import { counted } from '../../core/diary/text';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { useSession } from '../context';
+import { useIsSignedIn, useSession } from '../context';
+import { getUnavailableLabel } from '../entry/uploadWords';
 import { useAttempt } from '../useAttempt';
 
 interface Props {
@@ -25,6 +26,7 @@ export const StartButton = observer(function StartButton({
   label = 'Present',
 }: Props) {
   const session = useSession();
+  const isSignedIn = useIsSignedIn();
   const { name, params } = useRoute();
   const attempt = useAttempt();
   const [preparation] = useState(() => new Preparation(session));
@@ -57,7 +59,10 @@ export const StartButton = observer(function StartButton({
     if (problem) {
       return {
         title: `${counted(missing, 'clip is', 'clips are')} not on this phone`,
-        message: problem === 'network' ? 'Available when online.' : problemWords[problem],
+        message:
+          problem === 'network' || !isSignedIn
+            ? `${getUnavailableLabel(isSignedIn)}.`
+            : problemWords[problem],
         confirmLabel: 'Try again',
         children: (opensOnSummary || missing < clips.length) && (
           <Button kind="secondary" label="Present the rest" onPress={start} />

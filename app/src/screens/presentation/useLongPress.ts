@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 
 const HOLD_MS = 1500;
@@ -13,16 +13,20 @@ export interface LongPress {
 export function useLongPress(onLongPress: () => void): LongPress {
   const [progress] = useState(() => new Animated.Value(0));
   const [held, setHeld] = useState(false);
-  const complete = useEffectEvent(() => {
-    setHeld(false);
-    onLongPress();
+  // Not `useEffectEvent`: React 19.2 never updates its callback in a memo component, such as an `observer`.
+  const onLongPressRef = useRef(onLongPress);
+  useEffect(() => {
+    onLongPressRef.current = onLongPress;
   });
 
   useEffect(() => {
     if (!held) return;
     const fill = { toValue: 1, duration: HOLD_MS, easing: Easing.linear, useNativeDriver: false };
     Animated.timing(progress, fill).start();
-    const timer = setTimeout(complete, HOLD_MS);
+    const timer = setTimeout(() => {
+      setHeld(false);
+      onLongPressRef.current();
+    }, HOLD_MS);
     return () => {
       clearTimeout(timer);
       progress.setValue(0);

@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useNavigationState } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import type { Recorder } from '../../core/ports/Camera';
@@ -8,11 +8,11 @@ import { Screen } from '../../ui/Screen';
 import { AlwaysDark } from '../../ui/theme';
 import { useSession } from '../context';
 import { HelpLink } from '../HelpLink';
-import { useInView } from '../player/useInView';
 import { useRoutes, type TabProps } from '../routes';
+import { useHoldOpen } from '../useHoldOpen';
+import { useInView } from '../useInView';
 import { CannotRecord } from './CannotRecord';
 import { PromptCard } from './PromptCard';
-import { useHoldOpen } from './useHoldOpen';
 import { Viewfinder } from './Viewfinder';
 
 export const RecordScreen = observer(function RecordScreen({
@@ -23,6 +23,7 @@ export const RecordScreen = observer(function RecordScreen({
   const routes = useRoutes();
   const focused = useIsFocused();
   const inView = useInView();
+  const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
   const [take] = useState(() => new Take(session));
   const busy = take.stage !== 'idle';
   const { readiness } = take;
@@ -36,13 +37,13 @@ export const RecordScreen = observer(function RecordScreen({
   useFocusEffect(
     useCallback(() => {
       void take.readiness.check({ ask: true });
-      return () => {
-        take.stop();
-        // The next visit from the tab bar is a free recording.
-        navigation.replaceParams({});
-      };
-    }, [take, navigation]),
+      return () => take.stop();
+    }, [take]),
   );
+  // Switching tabs clears the exercise. Pushing a stack screen, such as "Free up space", keeps it.
+  useEffect(() => {
+    if (!isSelectedTab) navigation.replaceParams({});
+  }, [isSelectedTab, navigation]);
   useEffect(() => {
     if (inView) void readiness.check({ ask: false });
   }, [inView, readiness]);

@@ -13,7 +13,7 @@ import { FilePicture } from '../player/Picture';
 import { PlayerFrame } from '../player/PlayerFrame';
 import { Playhead } from '../player/Playhead';
 import type { ScreenProps } from '../routes';
-import { useHoldOpen } from './useHoldOpen';
+import { useHoldOpen } from '../useHoldOpen';
 
 export const ReviewScreen = observer(function ReviewScreen({
   route,

@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { GUTTER, overlay, radius, useTheme } from '../../ui/theme';
 import { useViews } from '../context';
 import { HelpLink } from '../HelpLink';
-import { useInView } from '../player/useInView';
+import { useInView } from '../useInView';
 import { Shutter } from './Shutter';
 
 const pill = { borderRadius: radius.round, backgroundColor: overlay.fill };
@@ -79,7 +79,7 @@ export const Viewfinder = observer(function Viewfinder({ take, onStart, children
         </Row>
         <Column grow>{children}</Column>
         {!selfView && (
-          <Text variant="small" centered>
+          <Text variant="small" centered maxFontSizeMultiplier={1.4}>
             Your picture is hidden here. The camera still records it.
           </Text>
         )}

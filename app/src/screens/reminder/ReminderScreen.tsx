@@ -17,7 +17,7 @@ import type { ScreenProps } from '../routes';
 import { useAttempt } from '../useAttempt';
 import { reminderSummary } from './reminderSummary';
 import { TimeChoice } from './TimeChoice';
-import { weekdayName, weekdays } from './weekdays';
+import { formatWeekday, weekdays } from '../dates/weekdays';
 
 export const ReminderScreen = observer(function ReminderScreen({
   navigation,
@@ -76,8 +76,8 @@ export const ReminderScreen = observer(function ReminderScreen({
                 <Chip
                   key={weekday}
                   role="checkbox"
-                  label={weekdayName(weekday, formats, 'shortWeekday')}
-                  spoken={weekdayName(weekday, formats, 'weekday')}
+                  label={formatWeekday(weekday, formats, 'shortWeekday')}
+                  spoken={formatWeekday(weekday, formats, 'weekday')}
                   selected={settings.weekdays.includes(weekday)}
                   onPress={() => change({ weekdays: toggled(settings.weekdays, weekday).sort() })}
                 />

@@ -1,6 +1,6 @@
 import type { Reminder } from '../../core/care/Reminder';
 import type { Formats } from '../../ui/formats';
-import { weekdayName, weekdays } from './weekdays';
+import { formatWeekday, weekdays } from '../dates/weekdays';
 
 /** Gives a time only when this phone will really remind. */
 export function reminderSummary({ settings, state }: Reminder, formats: Formats): string {
@@ -8,7 +8,7 @@ export function reminderSummary({ settings, state }: Reminder, formats: Formats)
   if (state !== 'scheduled') return 'Not set up on this phone';
   const chosen = weekdays.filter((weekday) => settings.weekdays.includes(weekday));
   if (chosen.length === 0) return 'No days chosen';
-  const names = chosen.map((weekday) => weekdayName(weekday, formats, 'shortWeekday'));
+  const names = chosen.map((weekday) => formatWeekday(weekday, formats, 'shortWeekday'));
   const days = chosen.length === weekdays.length ? 'Every day' : names.join(', ');
   return `${days} at ${formats.time(settings.minuteOfDay)}`;
 }

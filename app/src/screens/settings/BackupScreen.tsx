@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import type { Backup } from '../../core/backup/Backup';
 import { problemWords } from '../../core/backup/problems';
 import type { Chore, Outcome } from '../../core/backup/Upkeep';
 import type { Clip } from '../../core/diary/records';
@@ -8,26 +9,25 @@ import { Button, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Confirm } from '../../ui/Confirm';
 import { formatBytes } from '../../ui/formats';
+import type { IconName } from '../../ui/Icon';
 import { List, ListRow } from '../../ui/List';
 import { Problem } from '../../ui/Problem';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useFormats, useSession } from '../context';
-import { EntryCard } from '../entry/EntryCard';
-import { useRoutes, type ScreenProps } from '../routes';
+import { useFormats, useIsSignedIn, useSession } from '../context';
+import { EntryPreviewList } from '../entry/EntryPreviewList';
+import type { ScreenProps } from '../routes';
 import { backupSummary } from './backupSummary';
-import { ReplaceDamaged } from './ReplaceDamaged';
+import { ReplaceMetadataButton } from './ReplaceMetadataButton';
 import { StorageRow } from './StorageRow';
-
-const CLIPS_NAMED = 3;
 
 export const BackupScreen = observer(function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const session = useSession();
   const formats = useFormats();
+  const isSignedIn = useIsSignedIn();
   const { backup } = session;
   const { problem, reachable, uploads, upkeep } = backup;
-  const upToDate = reachable && !problem && backup.waitingCount === 0;
   const removable = upkeep.removable.length;
 
   const tryAgain = (): void => {
@@ -39,16 +39,7 @@ export const BackupScreen = observer(function BackupScreen({ navigation }: Scree
     <Screen title="Backup and space" onBack={() => navigation.goBack()}>
       <List>
         <ListRow
-          icon={
-            upToDate
-              ? 'cloud-done-outline'
-              : reachable
-                ? 'cloud-upload-outline'
-                : 'cloud-offline-outline'
-          }
-          title={
-            upToDate ? 'Up to date' : reachable ? 'Not finished yet' : 'Waiting for a connection'
-          }
+          {...getBackupStatus(backup, isSignedIn)}
           detail={backupSummary(session, formats)}
         />
         <StorageRow />
@@ -57,7 +48,7 @@ export const BackupScreen = observer(function BackupScreen({ navigation }: Scree
       {reachable && (problem || uploads.failedCount > 0) && (
         <Button label="Try again" onPress={tryAgain} />
       )}
-      <ReplaceDamaged />
+      <ReplaceMetadataButton />
 
       <ChoreCard
         chore="check"
@@ -77,6 +68,15 @@ export const BackupScreen = observer(function BackupScreen({ navigation }: Scree
     </Screen>
   );
 });
+
+function getBackupStatus(backup: Backup, isSignedIn: boolean): { icon: IconName; title: string } {
+  if (!isSignedIn) return { icon: 'cloud-offline-outline', title: 'Stopped while signed out' };
+  if (!backup.reachable)
+    return { icon: 'cloud-offline-outline', title: 'Waiting for a connection' };
+  if (backup.problem || backup.waitingCount > 0)
+    return { icon: 'cloud-upload-outline', title: 'Not finished yet' };
+  return { icon: 'cloud-done-outline', title: 'Up to date' };
+}
 
 interface ChoreProps {
   chore: Chore;
@@ -162,36 +162,12 @@ function outcomeWords(
   return sentences.filter(Boolean).join(' ');
 }
 
-const NamedClips = observer(function NamedClips({
-  title,
-  clips,
-}: {
-  title: string;
-  clips: Clip[];
-}) {
-  const { browsing } = useSession();
-  const navigation = useRoutes();
+function NamedClips({ title, clips }: { title: string; clips: Clip[] }): ReactNode {
   if (clips.length === 0) return null;
-
-  const showAll = (): void => {
-    const ids = new Set(clips.map(({ id }) => id));
-    browsing.show({ only: { label: title, test: ({ id }) => ids.has(id) } });
-    navigation.popTo('Tabs', { screen: 'Diary' });
-  };
   return (
     <>
       <Text variant="heading">{title}</Text>
-      {clips.slice(0, CLIPS_NAMED).map((clip) => (
-        <EntryCard
-          key={clip.id}
-          showsYear
-          entry={clip}
-          onPress={({ id }) => navigation.navigate('Entry', { id })}
-        />
-      ))}
-      {clips.length > CLIPS_NAMED && (
-        <TextButton label={`See all ${clips.length}`} onPress={showAll} />
-      )}
+      <EntryPreviewList filterLabel={title} entries={clips} noun="clip" />
     </>
   );
-});
+}

@@ -23,7 +23,7 @@ export const StorageRow = observer(function StorageRow() {
   const phone = phoneBytes === null ? '…' : formatBytes(phoneBytes);
   const server = status
     ? `${formatBytes(status.usedBytes)} of ${formatBytes(status.quotaBytes)}`
-    : 'not known while offline';
+    : 'not known just now';
   return (
     <ListRow
       icon="pie-chart-outline"

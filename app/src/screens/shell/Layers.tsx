@@ -73,7 +73,8 @@ export const Layers = observer(function Layers({ helpOpen, onCloseHelp }: Props)
           </AlwaysDark>
         </Layer>
       )}
-      {covered ? <HoldInput onBack={onCloseHelp} /> : <Toasts />}
+      {covered && <HoldInput onBack={onCloseHelp} />}
+      <Toasts covered={covered} />
     </NavigationContainer>
   );
 });

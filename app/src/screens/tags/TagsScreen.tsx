@@ -46,7 +46,7 @@ export const TagsScreen = observer(function TagsScreen({ navigation }: ScreenPro
             onPress={() => setOpenId(id)}
             style={{ minHeight: 56, borderBottomWidth: 1, borderColor: theme.line }}
           >
-            <Row spread>
+            <Row wrap spread style={{ paddingVertical: 8 }}>
               <TagPill name={name} color={color} />
               <Row>
                 <Text variant="small" tone="muted">

@@ -3,13 +3,11 @@ import { useState } from 'react';
 import { isClip } from '../../core/diary/records';
 import { counted } from '../../core/diary/text';
 import type { Exporter } from '../../core/transfer/export/Exporter';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { List, ListRow } from '../../ui/List';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useFormats, useSession } from '../context';
-import { DateChoices } from '../diary/DateChoices';
+import { DateRangeSheet } from '../dates/DateRangeSheet';
 
 /** What the ZIP will hold, and what it cannot. */
 export const ExportContents = observer(function ExportContents({
@@ -72,13 +70,11 @@ export const ExportContents = observer(function ExportContents({
         ))}
       </Card>
       {choosing && (
-        <Sheet
-          title="Dates"
+        <DateRangeSheet
+          value={range}
+          onChange={(selectedRange) => exporter.setRange(selectedRange)}
           onClose={() => setChoosing(false)}
-          footer={<Button label="Use these dates" onPress={() => setChoosing(false)} />}
-        >
-          <DateChoices value={range} onChange={(chosen) => exporter.setRange(chosen)} />
-        </Sheet>
+        />
       )}
     </>
   );

@@ -3,9 +3,9 @@ import { useWindowDimensions } from 'react-native';
 import { TextButton } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useKeyboardShown } from '../../ui/useKeyboardShown';
 import { useCore } from '../context';
 import { Sunrise } from './Sunrise';
-import { useKeyboardShown } from './useKeyboardShown';
 
 /** On a shorter screen the picture would push the form out of sight. */
 const PICTURE_FROM_HEIGHT = 660;
@@ -18,7 +18,7 @@ const greetings = {
   refused: ['Please sign in again', 'Your diary is still on this phone, just as you left it.'],
   keychain: [
     'Your sign-in could not be read',
-    "This phone's secure storage did not answer. Nothing has been deleted.",
+    'This phone’s secure storage did not answer. Nothing has been deleted.',
   ],
 };
 

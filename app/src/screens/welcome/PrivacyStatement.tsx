@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/Card';
-import { Point } from '../account/Point';
+import { InfoRow } from '../../ui/InfoRow';
 
 export function PrivacyStatement(): ReactNode {
   return (
     <Card soft>
-      <Point icon="lock-closed-outline">
+      <InfoRow icon="lock-closed-outline">
         Only you can see your videos, words and moods. They are encrypted on this phone.
-      </Point>
-      <Point icon="cloud-outline">
-        The server sees your email, phone model and network address, and each file&apos;s size and
-        time.
-      </Point>
-      <Point icon="key-outline">
+      </InfoRow>
+      <InfoRow icon="cloud-outline">
+        The server sees your email, phone model and network address, and each file’s size and time.
+      </InfoRow>
+      <InfoRow icon="key-outline">
         Nobody else can reset your password, and nobody monitors your diary.
-      </Point>
+      </InfoRow>
     </Card>
   );
 }

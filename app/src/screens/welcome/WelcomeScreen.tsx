@@ -7,7 +7,12 @@ import { Column, Row } from '../../ui/layout';
 import { Problem } from '../../ui/Problem';
 import { Screen } from '../../ui/Screen';
 import type { Complaints } from '../account/complaints';
-import { EmailField, PASSWORD_ADVICE, PasswordField } from '../account/fields';
+import {
+  EmailField,
+  ForgotPasswordButton,
+  PASSWORD_ADVICE,
+  PasswordField,
+} from '../account/fields';
 import { useRequest } from '../account/useRequest';
 import { useCore } from '../context';
 import { HelpLink } from '../HelpLink';
@@ -98,11 +103,7 @@ export const WelcomeScreen = observer(function WelcomeScreen() {
           onSubmitEditing={() => attempt(tried)}
         />
         <Row wrap spread style={{ rowGap: 0 }}>
-          <TextButton
-            small
-            label="Forgot password?"
-            onPress={() => navigation.navigate('Recover', { email })}
-          />
+          <ForgotPasswordButton onPress={() => navigation.navigate('Recover', { email })} />
           <ServerChoice needed={failure === 'bad-address'} onClose={dismiss} />
         </Row>
         {account.holdsDiaries && (

@@ -1,8 +1,8 @@
-import type { Filter } from '../../core/diary/search';
-import { useSession } from '../context';
-import { useRoutes } from '../routes';
+import type { Filter } from '../core/diary/search';
+import { useSession } from './context';
+import { useRoutes } from './routes';
 
-/** Opens the Diary on the entries behind a figure. */
+/** Returns a function that opens the Diary tab with `filter` applied. */
 export function useOpenDiary(): (filter: Partial<Filter>) => void {
   const { browsing } = useSession();
   const navigation = useRoutes();

@@ -5,8 +5,8 @@ const A_MONDAY = '2024-01-01';
 
 export const weekdays = [0, 1, 2, 3, 4, 5, 6];
 
-export const weekdayName = (
+export const formatWeekday = (
   weekday: number,
   formats: Formats,
-  style: 'weekday' | 'shortWeekday',
+  style: 'weekday' | 'shortWeekday' | 'narrowWeekday',
 ): string => formats.day(addDays(A_MONDAY, weekday), style);

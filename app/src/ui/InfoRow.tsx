@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Icon, type IconName } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Icon, type IconName } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
 
 interface Props {
   icon: IconName;
@@ -9,8 +9,8 @@ interface Props {
   children: ReactNode;
 }
 
-/** One thing to know, with a picture beside it. */
-export function Point({ icon, urgent, children }: Props): ReactNode {
+/** A short paragraph with a leading icon. */
+export function InfoRow({ icon, urgent, children }: Props): ReactNode {
   return (
     <Row gap={12} style={{ alignItems: 'flex-start' }}>
       <Icon name={icon} size={20} tone={urgent ? 'urgent' : 'accent'} />

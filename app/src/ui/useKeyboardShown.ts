@@ -9,6 +9,6 @@ function subscribe(onChange: () => void) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-/** Lets a picture give its room to the fields, their errors and their button. */
+/** Whether the on-screen keyboard is visible. Screens hide their illustration while it is. */
 export const useKeyboardShown = (): boolean =>
   useSyncExternalStore(subscribe, () => Keyboard.isVisible());

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useCore } from '../context';
+import { useCore } from './context';
 
-/** Makes a refused sign-in wait until this flow is over. */
+/** While `holding`, defers the sign-out that a refused token refresh causes. */
 export function useHoldOpen(holding = true): void {
   const { account } = useCore();
   useEffect(() => (holding ? account.holdOpen() : undefined), [account, holding]);

@@ -58,16 +58,21 @@ body :not(.panel) {
   isolation: isolate;
 }
 
-/* A browser tabs into transparent elements, and lets their children opt back in to pointer events. */
+/* Removes covered layers and inactive tabs from the tab order. A phone detaches an inactive tab. */
 [data-testid='layer'][aria-hidden='true'],
-[data-testid='layer'][aria-hidden='true'] * {
-  visibility: hidden !important;
+[aria-hidden='true'] main {
+  visibility: hidden;
 }
 
 /* Set by simulateFontScale.ts. */
 [style*='--scaled-font-size'] {
   font-size: var(--scaled-font-size) !important;
   line-height: var(--scaled-line-height) !important;
+}
+
+/* Yoga lets text shrink below its longest word, which CSS does not by default. */
+[dir] {
+  min-width: 0;
 }
 
 /* A phone's multiline input grows with its text. */

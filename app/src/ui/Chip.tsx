@@ -3,7 +3,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { useTheme } from './theme';
+import { TOUCH, useTheme } from './theme';
 
 const CHIP_HEIGHT = 38;
 
@@ -33,6 +33,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
+      style={{ paddingVertical: (TOUCH - CHIP_HEIGHT) / 2 }}
     >
       <Row
         gap={4}

@@ -1,3 +1,4 @@
+import { corruptMetadata } from './support/corruptMetadata';
 import { storedFiles } from './support/storedFiles';
 import { EMAIL, PASSWORD } from './support/Phone';
 import { expect, test } from './support/test';
@@ -99,4 +100,105 @@ test('a new phone says that it could not restore, then checks the backup and fre
   await phone.tap('Free up space');
   await expect(phone.text(/^Freed [1-9]\d* KB\.$/)).toBeVisible();
   await expect(phone.button('Free up space')).toBeDisabled();
+});
+
+test('Diary counts the clips that are not backed up yet', async ({ phone }) => {
+  await phone.signUp();
+  await phone.set({ network: 'none' });
+  await phone.seed([{ mood: 3, durationSec: 1 }, { mood: 4, durationSec: 1 }, { mood: 5 }]);
+  await expect(phone.button('2 clips not backed up yet')).toBeVisible();
+
+  await phone.set({ network: 'wifi' });
+  await expect(phone.button(/not backed up yet$/)).toBeHidden();
+});
+
+test('a new phone shows "Restoring your diary…" until the metadata arrives', async ({
+  phone,
+  anotherPhone,
+}) => {
+  await phone.signUp();
+  await phone.seed([{ mood: 3, title: 'Kept safe' }]);
+  await phone.backedUp();
+
+  const newPhone = await anotherPhone();
+  let resumeRequests = () => {};
+  const requestsResumed = new Promise<void>((resolve) => (resumeRequests = resolve));
+  await newPhone.page.context().route('**/meta*.json', async (route) => {
+    await requestsResumed;
+    await route.continue();
+  });
+  await newPhone.signIn();
+  await expect(newPhone.heading('Restoring your diary…')).toBeVisible();
+
+  resumeRequests();
+  await expect(newPhone.entries).toHaveAccessibleName(/^Kept safe/);
+  await expect(newPhone.text('Restoring your diary…')).toBeHidden();
+});
+
+test('Storage used counts a clip on the server only after its upload', async ({ phone }) => {
+  await phone.signUp();
+  await phone.openTab('Settings');
+  await expect(phone.text(/^On this phone: 0 KB\sOn the server: \d KB of 50 GB$/)).toBeVisible();
+
+  await phone.set({ network: 'none' });
+  await phone.seed([{ mood: 3, durationSec: 4 }]);
+  await expect(phone.text(/^On this phone: \d{2,} KB\sOn the server: \d KB/)).toBeVisible();
+
+  await phone.set({ network: 'wifi' });
+  await expect(phone.text(/^On this phone: \d{2,} KB\sOn the server: \d{2,} KB/)).toBeVisible();
+});
+
+test('with "Upload on Wi-Fi only", a clip waits on mobile data', async ({ phone }) => {
+  await phone.signUp();
+  await phone.set({ network: 'mobile' });
+  await phone.openTab('Settings');
+  await phone.tapOption(/^Upload on Wi-Fi only/);
+  await phone.seed([{ mood: 3, durationSec: 1 }]);
+  await phone.openTab('Diary');
+  await phone.entries.click();
+  await expect(phone.text('Saved on this phone. It will be backed up on Wi-Fi.')).toBeVisible();
+
+  await phone.set({ network: 'wifi' });
+  await expect(phone.text('Uploaded')).toBeVisible();
+});
+
+test('a diary opened without its server says that backup needs a sign-in', async ({
+  phone,
+  server,
+}) => {
+  await phone.signUp();
+  await phone.backedUp();
+  await server.sql("update devices set state = 'refused'");
+  await phone.launch();
+  await phone.field('Password').fill(PASSWORD);
+  await phone.tap('Open the diary on this phone');
+  await expect(phone.heading('Diary')).toBeVisible();
+  await phone.seed([{ mood: 3, durationSec: 1 }]);
+
+  await phone.tap('1 clip not backed up yet');
+  await expect(phone.text('Stopped while signed out')).toBeVisible();
+  await phone.entries.click();
+  await expect(phone.text(/Nothing is backed up while you are signed out\.$/)).toBeVisible();
+});
+
+test('replacing corrupt metadata makes the backup restorable again', async ({
+  phone,
+  anotherPhone,
+  server,
+}) => {
+  await phone.signUp();
+  await phone.seed([{ mood: 4, title: 'Added before the corruption', daysAgo: 1 }]);
+  await corruptMetadata(phone, server);
+
+  await phone.tap('Your backup needs a look');
+  await phone.tap('Replace the damaged copy');
+  await phone.tap('Replace');
+  await expect(phone.text('Up to date')).toBeVisible();
+
+  const newPhone = await anotherPhone();
+  await newPhone.signIn();
+  await expect(newPhone.entries).toContainText([
+    'Added after the corruption',
+    'Added before the corruption',
+  ]);
 });

@@ -66,3 +66,14 @@ test('a phone whose passcode was removed takes the account password', async ({ p
   await phone.tap('Continue');
   await expect(lockSwitch(phone)).not.toBeChecked();
 });
+
+test('an error raised while locked is shown after unlocking', async ({ phone, page }) => {
+  await phone.leave();
+  await phone.comeBack(180_000);
+  await expectLocked(phone);
+  await page.evaluate(() => window.dev.core.notices.problem('Your storage is full.'));
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await phone.answerBiometrics();
+  await expect(page.getByRole('alert')).toContainText('Your storage is full.');
+});

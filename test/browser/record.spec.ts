@@ -108,3 +108,29 @@ test('a remote clip streams, keeps its place out of sight, and is downloaded if 
   await expect(phone.text('This video could not be played')).toBeVisible();
   await phone.expectAccessible();
 });
+
+test.describe('the selected exercise', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.signUp();
+    await phone.openTab('Exercises');
+    await phone.tap(/^Mealtimes lately/);
+  });
+
+  test('is kept after a visit to Free up space', async ({ phone }) => {
+    await phone.set({ freeBytes: 150e6 });
+    await phone.tap('Record answer');
+    await phone.tap('Free up space');
+    await phone.set({ freeBytes: 20e9 });
+    await phone.tap('Back');
+    await expect(phone.text('Mealtimes lately · 1 of 3')).toBeVisible();
+  });
+
+  test('is cleared by switching tabs', async ({ phone }) => {
+    await phone.tap('Record answer');
+    await expect(phone.text('Mealtimes lately · 1 of 3')).toBeVisible();
+    await phone.openTab('Diary');
+    await phone.openTab('Record');
+    await expect(phone.button('Start recording')).toBeVisible();
+    await expect(phone.text('Mealtimes lately · 1 of 3')).toBeHidden();
+  });
+});

@@ -1,6 +1,15 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle, useRef } from 'react';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Core } from '../../app/src/core/Core';
 import { addDays, momentOn, today } from '../../app/src/core/diary/days';
 import { App } from '../../app/src/screens/App';
@@ -10,6 +19,9 @@ import { testPorts, type TestPorts } from '../support/testPorts';
 
 configure({ asyncUtilTimeout: 20_000 });
 jest.useFakeTimers({ doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'] });
+
+const WINDOW_HEIGHT = 600;
+const BOTTOM_INSET = 34;
 
 let ports: TestPorts;
 let core: Core;
@@ -48,8 +60,8 @@ function Player({ ref }: PlayerViewProps) {
 
 /** Nothing is measured under Jest, and the list and the charts draw only once they have a size. */
 async function layOut() {
-  const layout = { x: 0, y: 0, width: 390, height: 600 };
-  const insets = { top: 47, bottom: 34, left: 0, right: 0 };
+  const layout = { x: 0, y: 0, width: 390, height: WINDOW_HEIGHT };
+  const insets = { top: 47, bottom: BOTTOM_INSET, left: 0, right: 0 };
   await act(async () => {
     for (const { props } of screen.root.findAll(({ type }) => typeof type === 'string')) {
       props.onInsetsChange?.({ nativeEvent: { insets, frame: layout } });
@@ -79,10 +91,27 @@ async function visit(name: string | RegExp, heading: string | RegExp) {
   await press('Back');
 }
 
-test('every screen draws, and leads on to the next', async () => {
+function renderApp() {
   ports = testPorts();
   core = new Core({ ...ports, backend: localBackend(ports) });
   render(<App core={core} views={{ Camera, Player }} />);
+}
+
+/** Emits the native event that `KeyboardAvoidingView` subscribes to on this platform. */
+async function showKeyboard(height: number) {
+  const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  const endCoordinates = { screenX: 0, screenY: WINDOW_HEIGHT - height, width: 390, height };
+  await layOut();
+  await act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates }));
+}
+
+function getKeyboardPadding(parent: typeof screen.root) {
+  const container = parent.findByType(KeyboardAvoidingView).findByType(View);
+  return StyleSheet.flatten(container.props.style).paddingBottom;
+}
+
+test('every screen draws, and leads on to the next', async () => {
+  renderApp();
 
   await visit('Forgot password?', 'Forgotten password');
   await open('Need help now?', 'Help now');
@@ -150,4 +179,43 @@ test('every screen draws, and leads on to the next', async () => {
     ports.presence.set('active');
   });
   await see('heading', 'Locked');
+});
+
+test('a covered layer is hidden without `display: none`, which unmounts native views on iOS', async () => {
+  renderApp();
+  await open('Need help now?', 'Help now');
+
+  const [coveredLayer] = screen.getAllByTestId('layer', { includeHiddenElements: true });
+  expect(coveredLayer).toHaveStyle({ opacity: 0, pointerEvents: 'none' });
+  expect(coveredLayer).not.toHaveStyle({ display: 'none' });
+});
+
+test('the controls of a covered layer are disabled', async () => {
+  renderApp();
+  const signInButton = await see('button', 'Sign in');
+  await open('Need help now?', 'Help now');
+  expect(signInButton).toBeDisabled();
+});
+
+test('a screen ends at the top of the keyboard', async () => {
+  renderApp();
+  await see('button', 'Sign in');
+  await showKeyboard(300);
+  expect(getKeyboardPadding(screen.root)).toBe(300 - BOTTOM_INSET);
+});
+
+test('a sheet ends at the top of the keyboard', async () => {
+  renderApp();
+  await open('Change server', 'Your server');
+  await showKeyboard(300);
+  expect(getKeyboardPadding(screen.UNSAFE_getByType(Modal))).toBe(300 - BOTTOM_INSET);
+});
+
+test('with reduced motion, stack navigation is not animated', async () => {
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
+  renderApp();
+  await open('Forgot password?', 'Forgotten password');
+
+  const stackScreens = screen.root.findAll(({ props }) => 'stackAnimation' in props);
+  expect(new Set(stackScreens.map(({ props }) => props.stackAnimation))).toEqual(new Set(['none']));
 });

@@ -89,6 +89,12 @@ export class Phone {
     return this.button(name).click();
   }
 
+  /** Taps a radio button, a checkbox or a switch. */
+  tapOption(name: string | RegExp) {
+    const options = this.page.locator(`[aria-checked]${SHOWING}`);
+    return this.page.getByLabel(name, { exact: true }).and(options).click();
+  }
+
   openTab(name: 'Diary' | 'Record' | 'Exercises' | 'Insights' | 'Settings') {
     return this.page.getByRole('tab', { name }).click();
   }

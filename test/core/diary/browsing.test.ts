@@ -84,3 +84,18 @@ test('headings follow the sort', () => {
     'T',
   ]);
 });
+
+test('search matches the new name of a renamed tag, and not the old one', async () => {
+  const { diary, session, ports } = await TestPhone.open();
+  diary.add({ ...momentOn('2027-01-02', 600, ports.clock), mood: 3, tagNames: ['sleep'] });
+  const countMatches = (query: string) => {
+    session.browsing.show({ query });
+    return session.browsing.matchCount;
+  };
+  expect(countMatches('sleep')).toBe(1);
+
+  diary.tags.rename(diary.tags.named('sleep')!, 'Rest');
+
+  expect(countMatches('rest')).toBe(1);
+  expect(countMatches('sleep')).toBe(0);
+});

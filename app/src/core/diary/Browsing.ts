@@ -1,11 +1,12 @@
 import equal from 'fast-deep-equal';
-import { action, computed, makeObservable, observableRef } from 'mobx';
+import { action, compareShallow, computed, makeObservable, observableRef } from 'mobx';
 import { inSlices } from '../inSlices';
 import type { Clock } from '../ports/Clock';
 import type { Diary } from './Diary';
 import type { Entry } from './records';
 import { rowsOf, type Row, type Sort } from './rows';
-import { filterMonths, foldedTexts, noFilter, type Filter } from './search';
+import { filterMonths, noFilter, type Filter } from './search';
+import { getSearchTexts } from './searchTexts';
 
 const FIRST_REACH = 100;
 
@@ -29,15 +30,18 @@ export class Browsing {
       filter: computed,
       matches: computed,
       rows: computed,
-      rowsInReach: computed,
+      // A change further down the list, such as a page loading, must not render it again.
+      rowsInReach: computed({ equals: compareShallow }),
       reachFurther: action,
       setSort: action,
       refine: action,
       show: action,
       setPlaylist: action,
     });
-    // Otherwise the first key of a search would have to do it.
-    diary.replica.loading.then(() => inSlices(diary.months, clock, foldedTexts)).catch(() => {});
+    // Warms the search cache, so that the first keystroke does not have to fill it.
+    diary.replica.loading
+      .then(() => inSlices(diary.months, clock, (month) => getSearchTexts(month, diary.tags.byId)))
+      .catch(() => {});
   }
 
   /** A tag that has since been deleted or merged no longer counts as itself. */

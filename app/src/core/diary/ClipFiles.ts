@@ -1,4 +1,4 @@
-import { createAtom } from 'mobx';
+import { createAtom, type IAtom } from 'mobx';
 import type { Container, Footage } from '../ports/Camera';
 import type { Append, Folder, LocalFile } from '../ports/Files';
 import type { VideoTools } from '../ports/VideoTools';
@@ -21,7 +21,9 @@ const idOf = (name: string): string => name.slice(0, name.lastIndexOf('.'));
 export class ClipFiles {
   /** Filling an observable set with thousands of names would be most of a launch. */
   private readonly nameSet: Set<string>;
-  private readonly atom = createAtom('ClipFiles');
+  /** Separate atoms, so that a thumbnail's arrival does not render every Diary row again. */
+  private readonly videosAtom = createAtom('ClipFiles.videos');
+  private readonly thumbnailsAtom = createAtom('ClipFiles.thumbnails');
 
   constructor(
     private readonly folder: Folder,
@@ -37,7 +39,7 @@ export class ClipFiles {
   }
 
   hasVideo(video: Video): boolean {
-    return this.names.has(videoName(video));
+    return this.hasFile(videoName(video));
   }
 
   videoUri(video: Video): string | null {
@@ -50,7 +52,8 @@ export class ClipFiles {
 
   /** Every video here, with or without a record. */
   get videos(): Required<Video>[] {
-    return [...this.names].flatMap((name) => {
+    this.videosAtom.reportObserved();
+    return [...this.nameSet].flatMap((name) => {
       const container = name.slice(-3);
       return container === 'mp4' || container === 'mov' ? { id: idOf(name), container } : [];
     });
@@ -99,9 +102,13 @@ export class ClipFiles {
     return this.remove(thumbnailName(video));
   }
 
-  private get names(): ReadonlySet<string> {
-    this.atom.reportObserved();
-    return this.nameSet;
+  private hasFile(name: string): boolean {
+    this.getAtom(name).reportObserved();
+    return this.nameSet.has(name);
+  }
+
+  private getAtom(name: string): IAtom {
+    return name.endsWith('.jpg') ? this.thumbnailsAtom : this.videosAtom;
   }
 
   /** What cannot be removed now still has its tombstone at the next launch. */
@@ -113,13 +120,13 @@ export class ClipFiles {
   }
 
   private uri(name: string): string | null {
-    return this.names.has(name) ? this.folder.uri(name) : null;
+    return this.hasFile(name) ? this.folder.uri(name) : null;
   }
 
   private async create(name: string, write: (name: string) => Promise<void>): Promise<void> {
     await write(name);
     this.nameSet.add(name);
-    this.atom.reportChanged();
+    this.getAtom(name).reportChanged();
     // The clip may have been deleted while its file was on the way.
     if (this.replica.isDeleted(idOf(name))) await this.remove(name);
   }
@@ -127,6 +134,6 @@ export class ClipFiles {
   private async remove(name: string): Promise<void> {
     await this.folder.remove(name);
     this.nameSet.delete(name);
-    this.atom.reportChanged();
+    this.getAtom(name).reportChanged();
   }
 }

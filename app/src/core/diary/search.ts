@@ -1,9 +1,9 @@
 import { exerciseById, type Category } from '../exercises/catalogue';
 import { isWithin, type DayRange } from './days';
 import type { Entry } from './records';
-import { perPage } from './Table';
+import { getSearchTexts } from './searchTexts';
 import type { Tags } from './Tags';
-import { fold, foldLetters } from './text';
+import { fold } from './text';
 
 /** Tags combine with AND, categories with OR, and the different kinds with AND. */
 export interface Filter {
@@ -20,13 +20,6 @@ export const noFilter: Filter = { query: '', tagIds: [], categories: [], days: n
 type Month = readonly Entry[];
 type Test = (entry: Entry, index: number) => boolean;
 
-/** Each entry's title and note. Folding a month as one string is several times faster on Hermes. */
-export const foldedTexts = perPage((month: Month): string[] => {
-  const texts = month.map(({ title, note }) => `${title} ${note}`);
-  const folded = foldLetters(texts.join('\0')).split('\0');
-  return folded.length === texts.length ? folded : texts.map(foldLetters);
-});
-
 export function filterMonths(months: readonly Month[], filter: Filter, tags: Tags): Month[] {
   const { query, tagIds, categories, days, only } = filter;
   const tests = tagIds.map((id) => hasAnyOf(tags.idsOf(id)));
@@ -38,17 +31,13 @@ export function filterMonths(months: readonly Month[], filter: Filter, tags: Tag
     );
   }
 
-  const tagNames = [...tags.byId].map(([id, { name }]) => ({ id, name: fold(name) }));
-  const words = [...new Set(fold(query).split(' '))].filter(Boolean).map((word) => ({
-    word,
-    isInTags: hasAnyOf(tagNames.filter(({ name }) => name.includes(word)).map(({ id }) => id)),
-  }));
+  const words = [...new Set(fold(query).split(' '))].filter(Boolean);
   if (tests.length === 0 && words.length === 0) return [...months];
 
   return months.map((month) => {
-    const wordTests = words.map(({ word, isInTags }): Test => {
-      const texts = foldedTexts(month);
-      return (entry, index) => texts[index]?.includes(word) || isInTags(entry);
+    const wordTests = words.map((word): Test => {
+      const texts = getSearchTexts(month, tags.byId);
+      return (_entry, index) => (texts[index] as string).includes(word);
     });
     return month.filter([...tests, ...wordTests].reduce(both));
   });

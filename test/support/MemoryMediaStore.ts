@@ -4,6 +4,7 @@ import {
   MediaError,
   type MediaErrorCode,
   type MediaStore,
+  type OnChunk,
   type OnProgress,
   type SmallFile,
 } from '../../app/src/core/ports/MediaStore';
@@ -83,11 +84,12 @@ export class MemoryMediaStore implements MediaStore {
     };
   }
 
-  async read(path: string, knownEtag: string | null, signal?: AbortSignal) {
+  async read(path: string, knownEtag: string | null, signal?: AbortSignal, onChunk?: OnChunk) {
     this.admit(signal, path);
     const file = this.files.get(path);
     if (!file) return 'absent' as const;
     if (file.etag === knownEtag) return 'unchanged' as const;
+    onChunk?.(file.bytes.slice());
     return { bytes: file.bytes.slice(), etag: file.etag };
   }
 

@@ -162,6 +162,18 @@ function contract(newAccount: NewAccount) {
     expect(await store.read(meta, etag)).toEqual({ bytes: noise(5), etag: next });
   });
 
+  test('passes a prefix of the file to onChunk during a read', async () => {
+    const bytes = noise(300_000);
+    await store.write(meta, bytes, null);
+    const chunks: Uint8Array[] = [];
+
+    await store.read(meta, null, undefined, (chunk) => chunks.push(chunk));
+
+    const prefix = Buffer.concat(chunks);
+    expect(prefix.length).toBeGreaterThan(bytes.length - 65_536);
+    expect(digest(prefix)).toBe(digest(bytes.subarray(0, prefix.length)));
+  });
+
   test('writes a small file only over the version that was read', async () => {
     const first = await store.write(meta, noise(5), null);
     const etag = await store.write(meta, small, first);

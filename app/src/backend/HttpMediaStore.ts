@@ -6,6 +6,7 @@ import {
   MediaError,
   type MediaErrorCode,
   type MediaStore,
+  type OnChunk,
   type OnProgress,
   type SmallFile,
   type StoredFile,
@@ -82,10 +83,11 @@ export class HttpMediaStore implements MediaStore {
     path: string,
     knownEtag: string | null,
     signal?: AbortSignal,
+    onChunk?: OnChunk,
   ): Promise<SmallFile | 'unchanged' | 'absent'> {
     return this.call(signal, async (http) => {
       const headers = knownEtag === null ? undefined : { 'If-None-Match': knownEtag };
-      const reading = http({ method: 'GET', path: route(path), headers });
+      const reading = http({ method: 'GET', path: route(path), headers, onChunk });
       const reply = await reading.catch(nullOn('not-found'));
       if (!reply) return 'absent';
       if (reply.status === 304) return 'unchanged';

@@ -1,6 +1,8 @@
 import { errorBody, errorStatus, type ErrorCode } from '@diary/protocol';
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { ZodType } from 'zod';
 import type { Bearer } from '../core/ports/Backend';
+import type { OnChunk } from '../core/ports/MediaStore';
 
 const PATIENCE_MS = 30_000;
 /** 128 kbit/s. A body is given the time that it would take on a link this slow. */
@@ -22,6 +24,8 @@ export interface HttpRequest {
   json?: unknown;
   bytes?: Uint8Array;
   signal?: AbortSignal;
+  /** Receives the body of a 200 response while it downloads. */
+  onChunk?: OnChunk;
 }
 
 export interface HttpReply {
@@ -111,11 +115,24 @@ async function exchange(fetch: Fetch, url: string, request: HttpRequest): Promis
     const { status, headers } = response;
     clearTimeout(timer);
     timer = deadline(Number(headers.get('Content-Length')));
-    return { status, headers, bytes: new Uint8Array(await response.arrayBuffer()) };
+    return { status, headers, bytes: await readBody(response, request.onChunk) };
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abort);
   }
+}
+
+async function readBody(response: Response, onChunk?: OnChunk): Promise<Uint8Array> {
+  if (!onChunk || response.status !== 200 || !response.body)
+    return new Uint8Array(await response.arrayBuffer());
+
+  const reader = response.body.getReader();
+  const chunks: Uint8Array[] = [];
+  for (let result = await reader.read(); !result.done; result = await reader.read()) {
+    chunks.push(result.value);
+    onChunk(result.value);
+  }
+  return concatBytes(...chunks);
 }
 
 /** A captive portal or a proxy can answer with any status, but not in one of these forms. */

@@ -28,5 +28,15 @@ export function inRanges(
   return inSlices(starts, clock, (start) => work(start, start + step));
 }
 
+/** For asynchronous loops. The returned function yields once the current slice has run out. */
+export function createYieldPoint(clock: Clock): () => Promise<void> {
+  let sliceEnd = clock.monotonic() + SLICE_MS;
+  return async () => {
+    if (clock.monotonic() < sliceEnd) return;
+    await giveWay(clock);
+    sliceEnd = clock.monotonic() + SLICE_MS;
+  };
+}
+
 export const giveWay = (clock: Clock): Promise<void> =>
   new Promise((resume) => clock.after(0, resume));

@@ -179,3 +179,34 @@ test('replaceCorruptMetadata restores backup after meta.json is corrupted on the
   expect(phone.uploadState(clip)).toBe('uploaded');
   expect((await TestPhone.open(phone.account)).diary.entries).toHaveLength(2);
 });
+
+/** Restores a long diary on a new phone, which loses its connection after 100 KB of meta.json. */
+async function interruptRestore() {
+  const original = await longDiary();
+  const { server, userId } = original.account;
+  const read = server.read.bind(server);
+  const spy = vi.spyOn(server, 'read').mockImplementation(async (path, etag, signal, onChunk) => {
+    if (path !== metaPath(userId)) return read(path, etag, signal, onChunk);
+    onChunk?.(server.files.get(path)!.bytes.subarray(0, 100_000));
+    throw new MediaError('network');
+  });
+  const phone = await TestPhone.open(original.account);
+  spy.mockRestore();
+  return { phone, expectedEntries: original.diary.entries };
+}
+
+test('an interrupted restore shows the newest entries and is not marked as restored', async () => {
+  const { phone, expectedEntries } = await interruptRestore();
+
+  expect(phone.diary.entries.slice(0, 100)).toEqual(expectedEntries.slice(0, 100));
+  expect(phone.backup.restored).toBe(false);
+});
+
+test('a deletion after an interrupted restore keeps the entries that had not arrived', async () => {
+  const { phone, expectedEntries } = await interruptRestore();
+
+  phone.diary.delete([expectedEntries[0].id]);
+  await phone.settle();
+
+  expect((await TestPhone.open(phone.account)).diary.entries).toEqual(expectedEntries.slice(1));
+});

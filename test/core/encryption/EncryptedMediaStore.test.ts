@@ -166,3 +166,14 @@ test("getUrl serves the decrypted clip from the phone's own address until playba
   playback.abort();
   await expectCode(source.read(0, 1), 'cancelled');
 });
+
+test('read passes no plaintext to onChunk from an altered chunk onward', async () => {
+  await store.write(metaPath('me'), noise(4 * CHUNK), null);
+  storedAt(metaPath('me'))[HEADER_BYTES + CHUNK + 100] ^= 1;
+  const chunks: Uint8Array[] = [];
+
+  const read = store.read(metaPath('me'), null, undefined, (chunk) => chunks.push(chunk));
+
+  await expectCode(read, 'unreadable');
+  expect(chunks).toHaveLength(1);
+});

@@ -1,4 +1,4 @@
-import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
+import { computed, makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { BackupContext } from './BackupContext';
 import { compareWithServer } from './compareWithServer';
 import { Downloads } from './Downloads';
@@ -43,6 +43,7 @@ export class Backup {
       restored: observableRef,
       syncedAt: observableRef,
       problem: observableRef,
+      waitingCount: computed,
     });
 
     this.sync = new Sync(context, {

@@ -1,7 +1,8 @@
 import { metaPath, recentMetaPath } from '@diary/protocol';
 import type { BackupContext } from './BackupContext';
 import { idsBeyond, Ledger } from './Ledger';
-import { decodeMeta, encodeMeta, type MetaFile } from './metaFile';
+import { MetaDecoder } from './MetaDecoder';
+import { encodeMeta, type MetaFile } from './metaFile';
 import { problemOf } from './problems';
 
 const RECENT_LIMIT = 32_000;
@@ -115,13 +116,16 @@ export class Sync {
     return whole;
   }
 
-  /** Reads a file and merges it. Null when it has not changed. */
+  /** Merges a file while it downloads. Null when it has not changed. */
   private async pull(path: string, knownEtag: string | null): Promise<Version | null> {
     const { media, diary, ports, signal } = this.context;
-    const file = await media.read(path, knownEtag, signal);
+    const decoder = new MetaDecoder(ports.clock, (records) =>
+      diary.mergePartial(records, ports.clock),
+    );
+    const file = await media.read(path, knownEtag, signal, (chunk) => decoder.write(chunk));
     if (file === 'unchanged') return null;
     if (file === 'absent') return absent;
-    const meta = await decodeMeta(file.bytes, ports.clock);
+    const meta = await decoder.finish(file.bytes);
     await diary.merge(meta.snapshot, ports.clock);
     return { ...meta, etag: file.etag };
   }

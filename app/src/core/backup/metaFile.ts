@@ -1,13 +1,16 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
-import { kinds, schemas, type Kind, type Snapshot } from '../diary/records';
+import { kinds, schemas, type Entry, type Kind, type Snapshot } from '../diary/records';
 import { inRanges, inSlices } from '../inSlices';
 import type { Clock } from '../ports/Clock';
 import { MediaError } from '../ports/MediaStore';
 
 const FORMAT = 1;
 const RECORDS_AT_A_TIME = 200;
-const BYTES_AT_A_TIME = 65_536;
+
+/** The end of the first line, and the last line. Each line between them holds one month of entries. */
+export const ENTRIES_START = ',"entries":[';
+export const ENTRIES_END = ']}';
 
 /** What `meta.json` and `meta.recent.json` hold. */
 export interface MetaFile {
@@ -29,22 +32,38 @@ export async function encodeMeta(
   const write = (text: string): void => void pieces.push(encoder.encode(text));
   const unbracketed = (value: object): string => JSON.stringify(value).slice(1, -1);
 
+  const { entries = [], ...otherLists } = snapshot;
   write(`{${unbracketed({ format: FORMAT, ...unknown })}`);
-  for (const [kind, records] of Object.entries(snapshot)) {
+  for (const [kind, records] of Object.entries(otherLists)) {
     write(`,"${kind}":[`);
     await inRanges(records.length, RECORDS_AT_A_TIME, clock, (start, end) =>
       write((start > 0 ? ',' : '') + unbracketed(records.slice(start, end))),
     );
     write(']');
   }
-  write('}');
+  write(`${ENTRIES_START}\n`);
+  await inSlices(groupByMonth(entries).entries(), clock, ([index, month]) =>
+    write(`${index > 0 ? ',' : ''}${unbracketed(month)}\n`),
+  );
+  write(ENTRIES_END);
   return concatBytes(...pieces);
 }
 
+function groupByMonth(entries: readonly Entry[]): Entry[][] {
+  const groups = new Map<string, Entry[]>();
+  for (const entry of entries) {
+    const month = entry.day.slice(0, 7);
+    const group = groups.get(month);
+    if (group) group.push(entry);
+    else groups.set(month, [entry]);
+  }
+  return [...groups.values()];
+}
+
 /** Rejects unless every record is valid, so that a file we only half understand is never overwritten. */
-export async function decodeMeta(bytes: Uint8Array, clock: Clock): Promise<MetaFile> {
+export async function parseMeta(json: string, clock: Clock): Promise<MetaFile> {
   try {
-    const { format, ...unknown } = envelope.parse(JSON.parse(await textOf(bytes, clock)));
+    const { format, ...unknown } = envelope.parse(JSON.parse(json));
     if (format > FORMAT) throw new NewerFormatError();
 
     const snapshot: Partial<Record<Kind, unknown[]>> = {};
@@ -62,14 +81,10 @@ export async function decodeMeta(bytes: Uint8Array, clock: Clock): Promise<MetaF
   }
 }
 
-/** A phone's decoder is written in JavaScript, and takes several times as long as parsing does. */
-async function textOf(bytes: Uint8Array, clock: Clock): Promise<string> {
-  const decoder = new TextDecoder();
-  const pieces: string[] = [];
-  await inRanges(bytes.length, BYTES_AT_A_TIME, clock, (start, end) =>
-    pieces.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length })),
-  );
-  return pieces.join('');
+/** Parses one of the lines between `ENTRIES_START` and `ENTRIES_END`. Rejects as `parseMeta` does. */
+export async function parseEntryLine(line: string, clock: Clock): Promise<readonly Entry[]> {
+  const json = `{"format":${FORMAT}${ENTRIES_START}${line.replace(/^,/, '')}${ENTRIES_END}`;
+  return (await parseMeta(json, clock)).snapshot.entries ?? [];
 }
 
 const looseSchemas = Object.fromEntries<z.ZodType>(

@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import { action, compareShallow, computed, makeObservable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observableRef } from 'mobx';
 import { inSlices } from '../inSlices';
 import type { Clock } from '../ports/Clock';
 import type { Diary } from './Diary';
@@ -31,7 +31,7 @@ export class Browsing {
       matches: computed,
       rows: computed,
       // A change further down the list, such as a page loading, must not render it again.
-      rowsInReach: computed({ equals: compareShallow }),
+      rowsInReach: computed({ equals: equal }),
       reachFurther: action,
       setSort: action,
       refine: action,

@@ -40,6 +40,7 @@ export class Diary {
     makeObservable(this, {
       months: cached,
       entries: cached,
+      isEmpty: computed,
       addAll: action,
       edit: action,
       setPreferences: action,
@@ -59,6 +60,11 @@ export class Diary {
   /** Newest first. */
   get entries(): readonly Entry[] {
     return this.replica.tables.entries.all;
+  }
+
+  /** Unlike `months`, this does not notify its observers of every edit. */
+  get isEmpty(): boolean {
+    return this.months.length === 0;
   }
 
   entry(id: string): Entry | undefined {
@@ -125,8 +131,21 @@ export class Diary {
     this.replica.edit('preferences', defaultPreferences.id, changes);
   }
 
-  /** Takes in what other phones wrote to the backup, a page at a time. */
+  /** Merges a complete metadata file. Records that `mergePartial` already merged change nothing. */
   async merge(snapshot: Snapshot, clock: Clock): Promise<void> {
+    await this.mergePartial(snapshot, clock);
+
+    // Only now is it known whether a tag that they deleted is still in use.
+    const { tags = [] } = snapshot;
+    runInAction(() => {
+      const tagsBefore = this.replica.tables.tags.all;
+      this.replica.add({ tags }, 'backup');
+      this.tags.reviveUsed([...tagsBefore, ...tags]);
+    });
+  }
+
+  /** Merges some records of a metadata file, a page at a time. Tag deletions are left to `merge`. */
+  async mergePartial(snapshot: Snapshot, clock: Clock): Promise<void> {
     const { deleted = [], entries = [], tags = [], ...rest } = snapshot;
     const { tables } = this.replica;
     const parts: Snapshot[] = [
@@ -135,13 +154,6 @@ export class Diary {
       ...[...tables.entries.byPage(entries).values()].map((page) => ({ entries: page })),
     ];
     await inSlices(parts, clock, (part) => this.replica.add(part, 'backup'));
-
-    // Only now is it known whether a tag that they deleted is still in use.
-    runInAction(() => {
-      const tagsBefore = tables.tags.all;
-      this.replica.add({ tags }, 'backup');
-      this.tags.reviveUsed([...tagsBefore, ...tags]);
-    });
   }
 
   /** Leaves alone the ids of tags that stay, and any whose tag has not arrived yet. */

@@ -2,11 +2,11 @@ import { base64 } from '@scure/base';
 import { bytesSource } from '../media/bytesSource';
 import { UploadNotes } from '../media/UploadNotes';
 import type { ByteSource, VersionedSource } from '../ports/ByteSource';
-import type { MediaStore, OnProgress, SmallFile, StoredFile } from '../ports/MediaStore';
+import type { MediaStore, OnChunk, OnProgress, SmallFile, StoredFile } from '../ports/MediaStore';
 import type { Ports } from '../ports/Ports';
 import type { KeyValueStore } from '../ports/Stores';
 import { AgeHeaders, HEADER_BYTES, type AgeHeader } from './AgeHeaders';
-import { decrypted, encrypted } from './agePayload';
+import { createStreamDecryptor, decrypted, encrypted } from './agePayload';
 
 /** Encrypts all that goes into `inner`, under the same paths, and accepts nothing else back. */
 export class EncryptedMediaStore implements MediaStore {
@@ -63,8 +63,11 @@ export class EncryptedMediaStore implements MediaStore {
     path: string,
     knownEtag: string | null,
     signal?: AbortSignal,
+    onChunk?: OnChunk,
   ): Promise<SmallFile | 'unchanged' | 'absent'> {
-    const file = await this.inner.read(path, knownEtag, signal);
+    const openHeader = (bytes: Uint8Array): AgeHeader => this.headers.open(path, bytes);
+    const decryptor = onChunk && createStreamDecryptor(openHeader, this.ports.crypto, onChunk);
+    const file = await this.inner.read(path, knownEtag, signal, decryptor);
     if (typeof file === 'string') return file;
     const plain = await this.decrypt(path, bytesSource(file.bytes));
     return { bytes: await plain.read(0, plain.size), etag: file.etag };

@@ -1,5 +1,7 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { ByteSource } from '../ports/ByteSource';
 import type { Crypto } from '../ports/Crypto';
+import type { OnChunk } from '../ports/MediaStore';
 import { HEADER_BYTES, type AgeHeader } from './AgeHeaders';
 import { unreadable } from './unreadable';
 
@@ -50,6 +52,47 @@ export async function decrypted(
       place(open(nth(bytes, index - first, SEALED_CHUNK), index), index * CHUNK);
     }
   });
+}
+
+/**
+ * Decrypts an age file while it downloads, and passes each authenticated chunk except the last to
+ * `onPlaintext`. It stops at invalid data without throwing: `decrypted` reports that afterwards.
+ */
+export function createStreamDecryptor(
+  openHeader: (bytes: Uint8Array) => AgeHeader,
+  crypto: Crypto,
+  onPlaintext: OnChunk,
+): OnChunk {
+  let buffer: Uint8Array = new Uint8Array(0);
+  let header: AgeHeader | undefined;
+  let index = 0;
+  let hasFailed = false;
+
+  function decryptBuffer(): void {
+    if (!header) {
+      if (buffer.length < HEADER_BYTES) return;
+      header = openHeader(buffer.subarray(0, HEADER_BYTES));
+      buffer = buffer.subarray(HEADER_BYTES);
+    }
+    // A chunk is known not to be the last only once a byte follows it.
+    while (buffer.length > SEALED_CHUNK) {
+      const sealed = buffer.subarray(0, SEALED_CHUNK);
+      const plaintext = crypto.open(header.payloadKey, nonce(index++, Infinity), sealed);
+      if (!plaintext) throw unreadable('damaged');
+      onPlaintext(plaintext);
+      buffer = buffer.subarray(SEALED_CHUNK);
+    }
+  }
+
+  return (ciphertext) => {
+    if (hasFailed) return;
+    buffer = concatBytes(buffer, ciphertext);
+    try {
+      decryptBuffer();
+    } catch {
+      hasFailed = true;
+    }
+  };
 }
 
 /** Puts bytes at their offset in the whole. Whatever falls outside the current read is dropped. */

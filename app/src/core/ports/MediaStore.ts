@@ -42,6 +42,9 @@ export interface SmallFile {
 /** `confirmed` counts the bytes that the store durably holds. Throwing stops the upload with that error. */
 export type OnProgress = (confirmed: number, total: number) => void;
 
+/** Receives consecutive chunks from the start of a file, and may not get them all. Must not throw. */
+export type OnChunk = (chunk: Uint8Array) => void;
+
 /** Every failure of the store is a `MediaError`. */
 export interface MediaStore {
   /** Resumes an earlier upload of the same version. Reports progress before each part and at the end. */
@@ -59,11 +62,12 @@ export interface MediaStore {
   list(prefix: string, signal?: AbortSignal): Promise<StoredFile[]>;
   /** For ranged reads, which `signal` also cancels. */
   open(path: string, signal?: AbortSignal): Promise<ByteSource>;
-  /** Reads a small file whole, unless it still has `knownEtag`. */
+  /** Reads a small file whole, unless it still has `knownEtag`. `onChunk` is called as it arrives. */
   read(
     path: string,
     knownEtag: string | null,
     signal?: AbortSignal,
+    onChunk?: OnChunk,
   ): Promise<SmallFile | 'unchanged' | 'absent'>;
   /** Writes a small file only if it still has `etag` (null: only if absent), and gives the new one. */
   write(

@@ -18,7 +18,7 @@ export const DiaryScreen = observer(function DiaryScreen() {
   const { diary, browsing } = useSession();
   const navigation = useRoutes();
 
-  if (diary.months.length === 0) {
+  if (diary.isEmpty) {
     return (
       <Screen title="Diary" action={<HelpLink />}>
         <EmptyDiary />

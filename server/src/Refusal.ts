@@ -24,12 +24,13 @@ const messages: Record<ErrorCode, string> = {
   'quota-exceeded': 'This account has no room for that.',
 };
 
-/** The only kind of error whose words reach a client. */
+/** The only kind of error whose words reach a client. Its `cause`, if any, is only logged. */
 export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string = messages[code],
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }

@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { rm, truncate } from 'node:fs/promises';
+import { join } from 'node:path';
 import { mediaRoutes, metaPath, userPrefix } from '@diary/protocol';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { digest, open } from '../support/serverClient';
-import { eventually, onEachStorage } from './harness';
+import { eventually, onEachStorage, serverForSuite } from './harness';
 
 onEachStorage({}, (suite) => {
   async function phoneWithMeta(content = '0123456789') {
@@ -140,5 +142,40 @@ onEachStorage({}, (suite) => {
     expect([first.files.length, second.files.length, second.next]).toEqual([1000, 500, null]);
     expect(new Set([...first.files, ...second.files].map(({ size }) => size)).size).toBe(1500);
     expect((await phone.list({ prefix: path })).files).toEqual([{ path, size: 10 }]);
+  });
+});
+
+describe('when the disk lacks a listed file', () => {
+  const suite = serverForSuite();
+
+  async function uploadClip() {
+    const phone = await suite.signUp();
+    const path = phone.newPath();
+    await phone.put(metaPath(phone.grant.userId), 'diary');
+    const uploadId = (await phone.upload(path, randomBytes(100))).slice(-36);
+    return { phone, path, diskPath: join(suite.server.settings.dataDir, `${path}.${uploadId}`) };
+  }
+
+  it.each([
+    ['removed', (diskPath: string) => rm(diskPath)],
+    ['truncated', (diskPath: string) => truncate(diskPath, 50)],
+  ])('reports a %s file as not found, so that a phone can repair it', async (_, damageFile) => {
+    const { phone, path, diskPath } = await uploadClip();
+    await damageFile(diskPath);
+    expect((await phone.file('GET', path)).code).toBe('not-found');
+  });
+
+  it('logs the loss for the operator', async () => {
+    const { phone, path, diskPath } = await uploadClip();
+    await rm(diskPath);
+    const lineCount = suite.server.logs.length;
+    await phone.file('GET', path);
+    expect(suite.server.logs.slice(lineCount).join()).toContain('BytesMissing');
+  });
+
+  it('reports an outage if every file is absent, as on an unmounted disk', async () => {
+    const { phone, path } = await uploadClip();
+    await rm(join(suite.server.settings.dataDir, 'users'), { recursive: true });
+    expect((await phone.file('GET', path)).code).toBe('unavailable');
   });
 });

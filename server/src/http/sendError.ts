@@ -10,6 +10,7 @@ type Failure = Error & Partial<FastifyError>;
 export function sendError(error: Failure, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message } = refusalFor(error);
   if (code === 'internal' || code === 'unavailable') request.log.error({ err: error }, code);
+  if (error instanceof Refusal && error.cause) request.log.error({ err: error.cause }, code);
   if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
   if (code === 'rate-limited') reply.header('retry-after', ATTEMPT_WINDOW_MINUTES * 60);
   const send = () =>

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { isOwnPath, userPrefix, type ListPage } from '@diary/protocol';
+import { isOwnPath, metaPath, userPrefix, type ListPage } from '@diary/protocol';
 import { asCaller, assertSignedIn, type Caller } from '../accounts/Caller';
 import type { Database } from '../db/Database';
 import { Refusal } from '../Refusal';
@@ -34,13 +34,21 @@ export class Files {
   }
 
   /** Null if that version has been replaced or deleted since it was found. */
-  async read(file: FileVersion, start: number, end: number): Promise<Readable | null> {
+  async read(
+    caller: Caller,
+    file: FileVersion,
+    start: number,
+    end: number,
+  ): Promise<Readable | null> {
     try {
       return await this.storage.read(storageKey(file), start, end);
     } catch (error) {
-      if (error instanceof BytesMissing && (await storedAt(this.db, file.path))?.id !== file.id)
-        return null;
-      throw error;
+      if (!(error instanceof BytesMissing)) throw error;
+      if ((await storedAt(this.db, file.path))?.id !== file.id) return null;
+      // An unmounted disk lacks every file, which is an outage and not a loss.
+      if (!(await this.hasMetadataInStorage(caller))) throw error;
+      // On this code, a phone that has the file uploads it again.
+      throw new Refusal('not-found', 'The storage has lost this file.', { cause: error });
     }
   }
 
@@ -50,5 +58,10 @@ export class Files {
       discard(transaction, await liveAt(transaction, caller.userId, path)),
     );
     await this.sweeper.tryToPurge(discarded);
+  }
+
+  private async hasMetadataInStorage({ userId }: Caller) {
+    const metadata = await storedAt(this.db, metaPath(userId));
+    return metadata !== undefined && this.storage.isFinished(storageKey(metadata), metadata.size);
   }
 }

@@ -64,7 +64,9 @@ async function sendFile(
   const { start, end } = range ?? { start: 0, end: file.size - 1 };
   const length = end - start + 1;
   const body =
-    request.method === 'GET' && length > 0 ? await files.read(file, start, end) : undefined;
+    request.method === 'GET' && length > 0
+      ? await files.read(request.caller, file, start, end)
+      : undefined;
   if (body === null) return sendFile(files, request, reply);
 
   if (range) reply.code(206).header('content-range', `bytes ${start}-${end}/${file.size}`);

@@ -45,7 +45,12 @@ beforeAll(async () => {
   await source.settle();
   await source.saveClip({}, noise(300_000, 2));
   await source.settle();
-  const details = { title: '=Żółw 🐢', note: "'=so\n\n<b>x</b>", private: true, mood: 1 } as const;
+  const details = {
+    title: '=Żółw 🐢',
+    note: "'=so\n\n<b>x</b>\n- tea;'+1",
+    private: true,
+    mood: 1,
+  } as const;
   const exercise = { exerciseId: 'diet-01', promptIndex: 1, container: 'mov' } as const;
   await source.saveClip({ ...details, ...exercise, tagNames: ['sleep', 'a, b'] }, noise(9, 3));
   source.checkIn({ ...momentOn('2020-02-29', null, ports.clock), note: 'x'.repeat(20_000) });

@@ -7,6 +7,8 @@ const withDates = (...dates: string[]) =>
   Papa.unparse(dates.map((date) => ({ Date: date, Mood: 3 })));
 const withMoods = (moods: unknown[], heading = 'Mood') =>
   Papa.unparse(moods.map((mood) => ({ Date: '2024-03-01', [heading]: mood })));
+const createCsvWithTimes = (...times: string[]) =>
+  Papa.unparse(times.map((time) => ({ Date: '2024-03-01', Time: time, Mood: 3 })));
 const moodsOf = ({ entries }: { entries: { mood: unknown }[] }) => entries.map(({ mood }) => mood);
 
 describe('dates', () => {
@@ -24,6 +26,12 @@ describe('dates', () => {
   test.each([
     ...['2024-03-31 23:30', '2024-03-31T23:30:00.000Z', '2024-03-31T23:30:00-08:00'],
     ...['3/31/2024 11:30:00 PM', 'March 31, 2024 at 11:30\u202Fp.m.', '45382.97916667'],
+    ...[
+      '31.3.2024 23.30',
+      '31/03/2024 23.30.00',
+      '2024. 3. 31. 오후 11:30:00',
+      '2024/3/31 下午11:30',
+    ],
   ])('%s keeps its day and time', async (date) => {
     const [entry] = (await preview(withDates(date))).entries;
     expect([entry!.day, clockTime(entry!)]).toEqual(['2024-03-31', '23:30']);
@@ -36,6 +44,55 @@ describe('dates', () => {
     );
     expect(entries.map(clockTime).join()).toBe('09:03,00:19,12:05,20:00,18:20,07:05,08:15,');
     expect(entries.at(-1)).toMatchObject({ day: '2024-05-02', note: 'Time: morning' });
+  });
+
+  test.each(['오후 8:05', '下午8:05', '午後8:05', '8:05 nachm.', 'ÖS 8:05', '20 h 05'])(
+    'the localized time %s is 20:05',
+    async (time) => {
+      expect((await preview(createCsvWithTimes(time))).entries.map(clockTime)).toEqual(['20:05']);
+    },
+  );
+
+  test.each(['evening 8:30', '8:00 - 9:00'])(
+    'the time %s is reported and not truncated',
+    async (time) => {
+      expect(await preview(createCsvWithTimes(time))).toMatchObject({
+        entries: [{ untimed: true, note: `Time: ${time}` }],
+        remarks: [expect.stringContaining(time)],
+      });
+    },
+  );
+
+  test.each([
+    ['0.34375', '06:00'],
+    ['18.20', '00:25'],
+  ])('in a column with %s, the time 0.25 is %s', async (otherTime, expected) => {
+    const { entries } = await preview(createCsvWithTimes('0.25', otherTime));
+    expect(clockTime(entries[0]!)).toBe(expected);
+  });
+
+  test('hour, minute and AM/PM columns form one time', async () => {
+    const { entries } = await preview('Date,Hour,Minute,AM/PM,Mood\n2024-03-01,8,5,PM,3');
+    expect(entries.map(clockTime)).toEqual(['20:05']);
+  });
+
+  test('a date that contradicts the Year column is skipped', async () => {
+    expect(await preview('Date,Year,Mood\n2024-12-30,2025,3\n2 Jan,2025,3')).toMatchObject({
+      days: ['2025-01-02'],
+      skipped: [{ where: 'Row 2', reason: expect.stringContaining('a date in 2025') }],
+    });
+  });
+
+  test('a six-digit date that lost its leading zero is not read as a serial number', async () => {
+    await expect(preview(withDates('10324', '150324'))).rejects.toThrow(/without separators/);
+  });
+
+  test('the date order question offers each day once', async () => {
+    const { questions } = await preview(withDates('01/01/03'));
+    expect(questions.dateOrder?.options.map(({ day }) => day)).toEqual([
+      '2003-01-01',
+      '2001-01-03',
+    ]);
   });
 
   test('one date that reads only one way settles the column', async () => {
@@ -73,8 +130,34 @@ describe('moods', () => {
     [['2/10', '4/10']],
     [[2, 4], 'Mood (1-10)'],
     [[2, 4], 'Mood (1 = best)'],
+    [[2, 4], 'Mood (1 best, 5 worst)'],
+    [[2, 4], 'Mood (max 10)'],
+    [[2, 4], 'Mood (-5 to 5)'],
+    [[2, 4], 'Stimmung (1 bis 10)'],
+    [[2, 4], 'mood_1_10'],
+    [[2, 4], 'Mood %'],
   ])('%j %s asks for the scale', async (moods, heading) => {
     expect(moodsOf(await preview(withMoods(moods, heading)))).toEqual([null, null]);
+  });
+
+  test.each([
+    ['a title', 'My moods out of 10\nDate,Mood\n2024-03-01,4'],
+    ['a row of units', 'Date,Mood\n,(0-10)\n2024-03-01,4'],
+  ])('another scale in %s asks for the scale', async (_, csv) => {
+    expect(moodsOf(await preview(csv))).toEqual([null]);
+  });
+
+  test.each(['Exported 1-10-2024', 'Moods (1-5)'])('the title %s asks nothing', async (title) => {
+    expect(moodsOf(await preview(`${title}\nDate,Mood\n2024-03-01,4`))).toEqual([4]);
+  });
+
+  test('a mood with another denominator than the scale is skipped', async () => {
+    expect(
+      await preview(withMoods(['4/10', '4/5']), { scale: { worst: 1, best: 10 } }),
+    ).toMatchObject({
+      entries: [{ mood: 2 }],
+      skipped: [{ where: 'Row 3', reason: 'The mood 4/5 is not out of 10.' }],
+    });
   });
 
   test('a scale is cut into five, and the note keeps the number', async () => {

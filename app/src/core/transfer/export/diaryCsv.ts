@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { moodWords } from '../../diary/mood';
 import { exerciseById } from '../../exercises/catalogue';
-import { looksLikeFormula } from '../formulaGuard';
+import { escapeFormulas } from '../formulaGuard';
 import { clockTime, type Described, type Description } from './describeDiary';
 import type { Document } from './document';
 
@@ -19,17 +19,17 @@ const columns: Record<string, (entry: Described) => string | number | null | und
   video: ({ video }) => video,
 };
 
-// All text is quoted, so that a spreadsheet which splits at semicolons finds no cell inside it.
-const line = (cells: unknown[]): string =>
-  Papa.unparse([cells], {
-    escapeFormulae: looksLikeFormula,
-    quotes: (cell) => typeof cell === 'string',
-  });
+function formatRow(entry: Described): string {
+  const cells = Object.values(columns).map((getCell) =>
+    escapeFormulas(String(getCell(entry) ?? '')),
+  );
+  return Papa.unparse([cells], { quotes: (cell: string) => /[;\t]/.test(cell) });
+}
 
 export const diaryCsv = ({ entries }: Description): Document => ({
   // Excel reads UTF-8 only after a byte order mark.
   opening: Papa.BYTE_ORDER_MARK + Object.keys(columns).join(),
   entries,
-  spell: (entry) => `\r\n${line(Object.values(columns).map((cellOf) => cellOf(entry)))}`,
+  spell: (entry) => `\r\n${formatRow(entry)}`,
   closing: '\r\n',
 });

@@ -2,7 +2,14 @@ import { counted } from '../../diary/text';
 import { Refusal } from '../Refusal';
 
 /** Text is held in memory whole, so it has limits. Videos have none but the phone's free space. */
-export const importLimits = { csvBytes: 40e6, jsonBytes: 100e6, rows: 200_000, moodNames: 100 };
+export const importLimits = {
+  csvBytes: 40e6,
+  jsonBytes: 100e6,
+  rows: 200_000,
+  rowLength: 1e6,
+  moodNames: 100,
+  tagNames: 2000,
+};
 
 export function requireSize(bytes: number, limit: number): void {
   if (bytes <= limit) return;

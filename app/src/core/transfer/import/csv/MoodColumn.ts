@@ -15,14 +15,17 @@ const ourNames = moods.map((mood) => fold(moodWords[mood]));
 
 const numeric = /^([+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d\d?)?)(?: ?(?:\/|of|out of) ?(\d+)| ?(%))?$/;
 const absent = /^(|[-–—?]+|n\/?a|nan|null|-?inf(inity)?|#[a-z/0]+[!?]?)$/;
-/** "Mood (0-10)", "Mood out of 10". */
-const scaleInHeading = /(?:(-?\d+) ?(?:-|–|to) ?\+?|\/ ?|out of )(\d+)/;
+const oneToFive = /(?:(?:^|[^\d-])1 ?(?:[-–—_]|\.\.|to) ?|\/ ?|out of )5(?!\d)/;
+/** "Out of 10", "(0-10)" or "1 = best", but no part of a date. */
+const scaleInCaption = /out of \d|(?:^|[\s(])(?:[01] ?(?:[-–—]|to) ?\d+(?![-./]?\d)|\d ?=)/;
 
 /** All the cells that say the same. */
 export interface WrittenMood {
   name: string;
   rows: number;
   number: number | null;
+  /** 10 in "7/10", and 100 in "70%". */
+  denominator: number | null;
   /** What it is without asking. Set by `settle`. */
   known?: Mood;
 }
@@ -40,9 +43,17 @@ export class MoodColumn {
   private isOneToFive: boolean;
 
   constructor(private readonly heading: string) {
-    const [, from = '1', to = '5'] = scaleInHeading.exec(fold(heading)) ?? [];
-    // "1 = best" could turn the scale round.
-    this.isOneToFive = from === '1' && to === '5' && !heading.includes('=');
+    // Any other number, except a year, may describe another scale, and "1 = best" may reverse it.
+    this.isOneToFive = !/[\d%=]/.test(
+      fold(heading)
+        .replace(oneToFive, '')
+        .replace(/20\d\d/, ''),
+    );
+  }
+
+  /** Takes a title or a cell from a row of units, either of which can state the scale. */
+  addCaption(caption: string): void {
+    if (scaleInCaption.test(fold(caption).replace(oneToFive, ''))) this.isOneToFive = false;
   }
 
   /** Null when the cell holds no mood. */
@@ -77,15 +88,17 @@ export class MoodColumn {
   private read(cell: string): WrittenMood | null {
     const folded = fold(cell).replace(/\.$/, '').replace('−', '-');
     if (absent.test(folded)) return null;
-    const [, digits, outOf = '5', percent] = numeric.exec(folded) ?? [];
+    const [, digits, outOf, percent] = numeric.exec(folded) ?? [];
     const number = digits === undefined ? null : Number(digits.replace(',', '.'));
-    if (number !== null && (!moods[number - 1] || outOf !== '5' || percent))
+    const denominator = percent ? 100 : outOf ? Number(outOf) : null;
+    if (number !== null && (!moods[number - 1] || (denominator ?? 5) !== 5))
       this.isOneToFive = false;
 
     const mood = this.byName.get(folded) ?? {
       name: oneLine(cell).normalize('NFKC').replace(/\.$/, ''),
       rows: 0,
       number,
+      denominator,
     };
     this.byName.set(folded, mood);
     return mood;
@@ -112,6 +125,9 @@ export function levelOf(mood: WrittenMood, { moods: named, scale }: Answers): Mo
     return level === 'leave-out' ? `You chose to leave out “${mood.name}”.` : level;
   }
   if (!scale) return null;
+  const maximum = Math.max(scale.worst, scale.best);
+  if (mood.denominator !== null && mood.denominator !== maximum)
+    return `The mood ${mood.name} is not out of ${maximum}.`;
   return (
     moodOnScale(mood.number, scale) ??
     `The mood ${mood.name} is not between ${scale.worst} and ${scale.best}.`

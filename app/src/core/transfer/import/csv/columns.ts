@@ -5,13 +5,18 @@ import type { Reading } from '../Reading';
 const headings = {
   date: [
     /^full date$/,
-    /^(date|datum|data|fecha|dato|дата)$/,
-    /\b(dates?|datetime|timestamp)\b/,
+    /^(date|datum|data|fecha|dato|tarih|дата)$/,
+    /^(entry|log|diary) date$/,
+    /\bdates?\b/,
+    /\b(datetime|timestamp)\b/,
     /^(day|when|created( at)?|jour|día)$/,
   ],
   year: [/^year$/],
   month: [/^month$/],
+  weekday: [/^(weekday|wochentag|day of (the )?week)$/],
   time: [/^((entry |start )?time( of day)?|hour|uhrzeit|zeit|heure|hora|ora|godzina|tijd)$/],
+  minute: [/^minute$/],
+  meridiem: [/^am ?pm$/],
   title: [/^(note title|title|titel|titre|título|titolo)$/],
   note: [
     /^(notes?|notiz(en)?|notas?|notatka|notities?)$/,
@@ -22,8 +27,8 @@ const headings = {
   private: [/^private$/],
   scales: [/^scales$/],
   mood: [
-    /^(moods?|stimmung|humeur|umore|nastrój|stemming|humor|(estado de )?ánimo|настроение)$/,
-    /\bmood (score|rating|level|value)\b/,
+    /^(moods?|stimmung|humeur|umore|nastrój|stemming|hum[oöø]r|ruh hali|(estado de )?ánimo|настроение)$/,
+    /\b(mood (score|rating|level|value)|overall mood)\b/,
     /\bmood\b/,
     /\b(feel|feelings?)\b|^(rating|score|emotion)$/,
   ],
@@ -32,7 +37,7 @@ const headings = {
 type Field = keyof typeof headings;
 
 /** Columns that only say again what another does. */
-const repeats = /^(date|day|weekday|day of (the )?week|month|year|mood word)$/;
+const repeats = /^(month|year|mood word)$/;
 /** In our own CSV, these describe a video that is not in it. */
 const aboutVideo = /^(exercise|seconds|video)$/;
 
@@ -43,6 +48,8 @@ export interface Columns {
   indexOf: Partial<Record<Field, number>> & { date: number; mood: number };
   /** The columns that no field takes. */
   others: number[];
+  /** The one of `others` that is headed "Day", or -1. It can hold weekdays, or what happened that day. */
+  dayIndex: number;
 }
 
 /** "Mood_Score (1-10):" is "mood score". */
@@ -52,14 +59,16 @@ const plain = (heading: string): string =>
 /** Null unless the row names a date column and a mood column. */
 export function columnsOf(row: string[]): Columns | null {
   const names = row.map((name) => name.trim());
-  const plainNames = names.map(plain);
+  const isGerman = names.some((name) => /^stimmung/i.test(name));
+  const plainNames = names.map(plain).map((name) => (isGerman && name === 'tag' ? 'day' : name));
   const free = new Set(names.keys());
   const indexOf: Partial<Record<Field, number>> = {};
   for (const [field, patterns] of Object.entries(headings)) {
     const [index] = patterns.flatMap((pattern) =>
       [...free].filter((at) => pattern.test(plainNames[at] ?? '')),
     );
-    if (index === undefined) continue;
+    const isTimePart = field === 'minute' || field === 'meridiem';
+    if (index === undefined || (isTimePart && indexOf.time === undefined)) continue;
     indexOf[field as Field] = index;
     free.delete(index);
   }
@@ -70,11 +79,16 @@ export function columnsOf(row: string[]): Columns | null {
   const isOurs = has('mood word');
   const isDaylio = has('activities') && (has('full date') || (has('year') && has('weekday')));
   const saysMore = (name = ''): boolean =>
-    !repeats.test(name) && !(isOurs && aboutVideo.test(name));
+    !repeats.test(name) &&
+    !(name === 'date' && has('full date')) &&
+    !(isOurs && aboutVideo.test(name));
   return {
     kind: isOurs ? 'Video Diary CSV' : isDaylio ? 'Daylio CSV' : 'Spreadsheet',
     names,
     indexOf: { ...indexOf, date, mood },
     others: [...free].filter((at) => saysMore(plainNames[at])),
+    dayIndex: plainNames.findIndex(
+      (name, index) => free.has(index) && /^(day|jour|día)$/.test(name),
+    ),
   };
 }

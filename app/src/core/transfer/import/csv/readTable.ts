@@ -1,63 +1,93 @@
 import Papa from 'papaparse';
+import { fold } from '../../../diary/text';
 import type { Pace } from '../../Pace';
 import { Refusal } from '../../Refusal';
 import { requireRowCount } from '../importLimits';
 import { columnsOf, type Columns } from './columns';
+import { parseRows, type CsvRow } from './parseRows';
 
-const separators = [',', ';', '\t', '|'];
-/** How far down the headings are looked for. */
-const TOP = { rows: 30, characters: 32 * 1024 };
-const CHARACTERS_AT_A_TIME = 128 * 1024;
+const delimiters = [',', ';', '\t', '|'];
+const HEADER_SEARCH_LIMIT = { rows: 30, characters: 32 * 1024 };
 
-export interface TableRow {
-  /** As a spreadsheet shows it. */
-  number: number;
-  cells: string[];
+/** A line inside a cell that starts as a row does. Two stray quotes merge the rows between them. */
+const hasEmbeddedRow = (cell: string): boolean =>
+  cell.includes('\n') && /\n\d+[-./]\d+[-./]\d+[,;\t|]/.test(cell);
+
+/** CSV does not treat a quote after a space as an opening quote. */
+const hasSpaceBeforeQuote = (cell: string): boolean => cell[0] === ' ' && /^ +"[^"]*$/.test(cell);
+
+interface Header {
+  columns: Columns;
+  delimiter: string;
+  rowNumber: number;
 }
 
-/** The rows under the headings, but for the empty ones. */
-export async function readTable(
-  written: string,
-  pace: Pace,
-): Promise<{ columns: Columns; rows: TableRow[] }> {
-  // A file that was edited on two systems has both kinds of line end.
-  const text = written.split('\r\n').join('\n').split('\r').join('\n');
-  const { columns, delimiter, headingRow } = findHeadings(text.slice(0, TOP.characters));
-  const rows: TableRow[] = [];
-  let number = 0;
+export interface TableRow extends Pick<CsvRow, 'number' | 'cells'> {
+  /** Why the cells may not line up with the header, in words for the user. */
+  error: string | null;
+}
 
-  const take = async ({ data, errors, meta }: Papa.ParseResult<string[]>): Promise<void> => {
-    for (const { row = 0, code } of errors) {
-      // A stray quotation mark matters only if it swallows the rows after it, or the file is cut short.
-      if (code !== 'MissingQuotes' && !data[row]?.some((cell) => cell.includes('\n'))) continue;
+interface Table {
+  columns: Columns;
+  /** The cells above the header, such as a title. */
+  preamble: string[];
+  /** Excludes empty rows and repeated headers. */
+  rows: TableRow[];
+  remarks: string[];
+}
+
+export async function readTable(source: string, pace: Pace): Promise<Table> {
+  // A file that was edited on two systems has both kinds of line end.
+  const normalized = source.split('\r\n').join('\n').split('\r').join('\n');
+  const text = await removeOuterDelimiter(normalized, pace.part(0, 0));
+  const { columns, delimiter, rowNumber: headerRowNumber } = findHeader(text);
+  const table: Table = { columns, preamble: [], rows: [], remarks: [] };
+
+  await parseRows(text, delimiter, pace, (row) => {
+    const { number, hasStrayQuote } = row;
+    const cells = unwrapped(row.cells, delimiter, columns);
+    if (number < headerRowNumber) {
+      const error = `It is above the headings in row ${headerRowNumber}. Keep one table in the file, with its headings first.`;
+      if (isDataRow(cells, columns)) table.rows.push({ number, cells, error });
+      else table.preamble.push(...cells);
+    } else if (number > headerRowNumber && !isHeaderRow(cells, columns)) {
+      table.rows.push({ number, cells, error: validateRow(cells, hasStrayQuote, columns) });
+      requireRowCount(table.rows.length);
+      if (table.remarks.length === 0 && cells.some(hasEmbeddedRow)) {
+        table.remarks.push(
+          `The text in row ${number} seems to hold other rows. If it should not, remove its quotation marks and choose the file again.`,
+        );
+      }
+    } else if (cells.some((cell, index) => fold(cell) !== fold(columns.names[index] ?? ''))) {
       throw new Refusal(
-        `Row ${number + row + 1} opens a quotation mark that it does not close. Correct that row, or export the file again.`,
+        `Row ${number} starts a second table, with other headings. Save each table as a file of its own.`,
       );
     }
-    for (const cells of data) {
-      if (++number > headingRow && cells.some((cell) => cell.trim() !== ''))
-        rows.push({ number, cells: unwrapped(cells, delimiter, columns) });
-    }
-    requireRowCount(rows.length);
-    pace.report(meta.cursor / text.length);
-    await pace.rest();
-  };
-
-  await new Promise((complete, reject) => {
-    const config = {
-      delimiter,
-      newline: '\n' as const,
-      chunkSize: CHARACTERS_AT_A_TIME,
-      chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
-        parser.pause();
-        take(results).then(() => parser.resume(), reject);
-      },
-      complete,
-    };
-    Papa.parse(text, config);
   });
-  return { columns, rows };
+  return table;
 }
+
+function validateRow(cells: string[], hasStrayQuote: boolean, { names }: Columns): string | null {
+  if (hasStrayQuote && cells.length < names.length)
+    return 'A quotation mark in it hides where a cell ends. Remove it.';
+  if (cells.some(hasSpaceBeforeQuote))
+    return 'It has a space before an opening quotation mark. Remove the space.';
+  if (cells.slice(names.length).some((cell) => cell.trim() !== ''))
+    return 'It has more cells than there are headings. Put its text in quotes.';
+  return null;
+}
+
+const isDataRow = (cells: string[], { indexOf }: Columns): boolean =>
+  /\d/.test(cells[indexOf.date] ?? '') && /\S/.test(cells[indexOf.mood] ?? '');
+
+function isHeaderRow(cells: string[], { names, indexOf }: Columns): boolean {
+  if (/\d/.test(cells[indexOf.date] ?? '')) return false;
+  const moodHeading = names[indexOf.mood]?.toLowerCase();
+  return cells.some((cell) => cell.trim().toLowerCase() === moodHeading) && !!parseHeader(cells);
+}
+
+const parseHeader = (cells: string[]): Columns | null =>
+  cells.some((cell) => /^\d+[-./]\d+[-./]\d/.test(cell)) ? null : columnsOf(cells);
 
 /** A spreadsheet that expects another separator opens each row as one cell, and saves it so. */
 function unwrapped(cells: string[], delimiter: string, { names }: Columns): string[] {
@@ -66,21 +96,45 @@ function unwrapped(cells: string[], delimiter: string, { names }: Columns): stri
   return data.length === 1 && data[0]?.length === names.length ? data[0] : cells;
 }
 
-/** The row, and the separator, that name the most columns. A title can mention a date and a mood too. */
-function findHeadings(top: string): { columns: Columns; delimiter: string; headingRow: number } {
-  const candidates = separators.flatMap((delimiter) =>
-    Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: TOP.rows }).data.flatMap(
-      (row, index) => {
-        const holdsDate = row.some((cell) => /^\d+[-./]\d+[-./]\d/.test(cell));
-        const columns = holdsDate ? null : columnsOf(row);
-        return columns ? { columns, delimiter, headingRow: index + 1 } : [];
-      },
-    ),
-  );
-  const named = ({ indexOf }: Columns): number => Object.keys(indexOf).length;
-  const [best] = candidates.sort((a, b) => named(b.columns) - named(a.columns));
-  if (best) return best;
-  throw new Refusal(
-    'No date column and mood column were found. Put the headings “Date” and “Mood” above them, and save the file as “CSV UTF-8”.',
-  );
+/** Such a spreadsheet also splits notes at its own delimiter, and then pads every row with it. */
+async function removeOuterDelimiter(text: string, pace: Pace): Promise<string> {
+  const lastHeading = findHeader(text).columns.names.at(-1);
+  const outerDelimiter = [';', ','].find((delimiter) => lastHeading?.endsWith(delimiter));
+  if (!outerDelimiter) return text;
+
+  const lines: string[] = [];
+  await parseRows(text, outerDelimiter, pace, ({ number, cells }) => {
+    const cellCount = cells.findLastIndex((cell) => cell !== '') + 1;
+    lines[number - 1] = cells.slice(0, cellCount).join(outerDelimiter);
+  });
+  return lines.join('\n');
+}
+
+/** The row and delimiter that name the most columns. A title can mention a date and a mood too. */
+function findHeader(text: string): Header {
+  const { characters, rows } = HEADER_SEARCH_LIMIT;
+  const candidates = delimiters.flatMap((delimiter) => {
+    const config = { delimiter, newline: '\n', preview: rows } as const;
+    return Papa.parse<string[]>(text.slice(0, characters), config).data.flatMap((cells, index) => {
+      const columns = parseHeader(cells);
+      return columns ? { columns, delimiter, rowNumber: index + 1 } : [];
+    });
+  });
+  const countFields = ({ columns }: Header): number => Object.keys(columns.indexOf).length;
+  const [header] = candidates.sort((a, b) => countFields(b) - countFields(a));
+  if (!header) {
+    throw new Refusal(
+      'No date column and mood column were found. Put the headings “Date” and “Mood” above them, and save the file as “CSV UTF-8”.',
+    );
+  }
+
+  const { names, indexOf } = header.columns;
+  if (
+    [indexOf.date, indexOf.mood].every((index) => names.includes(names[index] ?? '', index + 1))
+  ) {
+    throw new Refusal(
+      'This file has tables side by side. Move them under one another, so that it has one date column and one mood column.',
+    );
+  }
+  return header;
 }

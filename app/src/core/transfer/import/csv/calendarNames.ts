@@ -17,7 +17,7 @@ const languages = ['en', da, de, es, fr, it, nb, nl, pl, pt, ru, sv, tr];
 const SHORTEST = 3;
 
 /** Each month's number, by its names and by the beginnings that are no other month's. */
-export function monthsByName(): ReadonlyMap<string, number | null> {
+export function getMonthsByName(): ReadonlyMap<string, number | null> {
   const months = new Map<string, number | null>();
   for (const language of languages) {
     for (let month = 1; month <= 12; month++) {
@@ -32,4 +32,16 @@ export function monthsByName(): ReadonlyMap<string, number | null> {
     }
   }
   return months;
+}
+
+/** Each weekday's index, from Sunday as 0, by its full names. */
+export function getWeekdaysByName(): ReadonlyMap<string, number> {
+  const weekdays = new Map<string, number>();
+  for (const language of languages) {
+    for (let dayOfMonth = 1; dayOfMonth <= 7; dayOfMonth++) {
+      const date = dayjs(new Date(2000, 0, dayOfMonth)).locale(language);
+      weekdays.set(fold(date.format('dddd')), date.day());
+    }
+  }
+  return weekdays;
 }

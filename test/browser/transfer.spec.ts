@@ -64,6 +64,7 @@ test('an export opens on its own, and gives another account the same diary', asy
   await phone.set({ freeBytes: 5e9 });
   await phone.tap('Make my export');
   await phone.answerBiometrics();
+  await expect(phone.button('Discard without saving')).toBeVisible();
   const zip = await download(phone, 'Save the ZIP');
   await phone.tap('Done');
   await expect
@@ -119,12 +120,17 @@ test('a file is refused, asked about, previewed, imported once and undone', asyn
   await expect(phone.button('See the preview')).toBeDisabled();
   await page.getByRole('radio', { name: /February/ }).click();
   await phone.field('The number for the worst mood').fill('1');
+  await phone.field('The number for the best mood').fill('1');
+  await phone.field('The number for the best mood').blur();
+  await expect(phone.text(/^Enter two different numbers/)).toBeVisible();
   await phone.field('The number for the best mood').fill('10');
   await phone.expectAccessible();
   await phone.tap('See the preview');
   await expect(phone.text(/Feb.*Feb.*, on 2 days/)).toBeVisible();
   await expect(phone.text(/^“Total” is not a whole date/)).toBeVisible();
   await phone.expectAccessible();
+  await phone.tap('Back');
+  await expect(phone.field('The number for the best mood')).toHaveValue('10');
   await phone.tap('Back');
 
   const previewDaylio = async () => {

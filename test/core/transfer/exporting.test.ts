@@ -1,9 +1,10 @@
 import { reaction } from 'mobx';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { exerciseById } from '../../../app/src/core/exercises/catalogue';
 import { videoPath } from '../../../protocol/src';
 import { digest, noise } from '../../support/testBytes';
-import { TestPhone } from '../../support/TestPhone';
+import { TestAccount, TestPhone } from '../../support/TestPhone';
 import { unzip } from '../../support/unzip';
 import { exporterOn, exportZip } from './transfers';
 
@@ -61,6 +62,41 @@ test('what the user wrote stays text in the spreadsheet and on the page', async 
   });
   expect(String(members['index.html'])).toContain('&lt;script&gt;x');
   expect(String(members['index.html'])).not.toMatch(/<script|<img/);
+});
+
+test.each([';', '\t'])('the CSV has no formula when it is split at %j', async (delimiter) => {
+  const phone = await TestPhone.open();
+  phone.checkIn({ note: 'a;=1+1;b\t@SUM(A1)\n=2+2\n-3+3' });
+  const csv = String((await unzip(await exportZip(phone)))['diary.csv']);
+  const cells = csv.split('\n').flatMap((line) => line.split(delimiter));
+  expect(cells).toContain("'=2+2");
+  expect(cells.filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);
+});
+
+test('the page hides the exercise of a private clip', async () => {
+  const phone = await TestPhone.open();
+  await phone.saveClip({ private: true, exerciseId: 'diet-01' });
+  const html = String((await unzip(await exportZip(phone)))['index.html']);
+  const { title } = exerciseById('diet-01')!;
+  expect(html).toContain(title);
+  expect(html.replace(/<details>[^]*<\/details>/, '')).not.toContain(title);
+});
+
+test('selecting another range clears the error about space', async () => {
+  const phone = await TestPhone.open();
+  const exporter = exporterOn(phone);
+  phone.ports.files.free = 1e6;
+  await expect(exportZip(phone, exporter)).rejects.toThrow('Not enough space');
+  exporter.setRange({ from: '2027-01-01', to: null });
+  expect(exporter.job.failure).toBeNull();
+});
+
+test('a metadata export warns when the diary has not been restored', async () => {
+  const phone = new TestPhone(new TestAccount());
+  phone.ports.network.set('none');
+  await phone.relaunch();
+  await exporterOn(phone).exportMetadata();
+  expect(phone.session.notices.latest?.text).toMatch(/not been restored/);
 });
 
 test('remote clips are fetched, and not left on the phone', async () => {

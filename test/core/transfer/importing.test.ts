@@ -2,7 +2,7 @@ import { reaction } from 'mobx';
 import { expect, test } from 'vitest';
 import { Importer } from '../../../app/src/core/transfer/import/Importer';
 import { TestAccount, TestPhone } from '../../support/TestPhone';
-import { choose, importInto, sample } from './transfers';
+import { choose, createBackupWithCustomMood, importInto, sample } from './transfers';
 
 const daylio = sample('daylio-2021.csv');
 const levels = (level: number) => ({
@@ -36,6 +36,48 @@ test('a second import adds nothing, even in another zone and with other answers'
   const importer = await importInto(phone, sample('daylio-2019-custom-moods.csv'), levels(4));
   expect(phone.diary.entries).toHaveLength(20);
   expect(importer.past).toHaveLength(1);
+});
+
+test.each([true, false])(
+  'a second import adds nothing after keepsOtherColumns was %s',
+  async (keepsOtherColumns) => {
+    const phone = await TestPhone.open();
+    const csv = 'Date,Mood,Note,Sleep\n2024-03-01,3,Fine,7 h\n2024-03-02,4,,8 h';
+    await importInto(phone, csv, { keepsOtherColumns });
+    await importInto(phone, csv, { keepsOtherColumns: !keepsOtherColumns });
+    expect(phone.diary.entries).toHaveLength(2);
+  },
+);
+
+test('rows that differ in the value of another column are not duplicates', async () => {
+  const phone = await TestPhone.open();
+  await importInto(phone, 'Date,Mood,Sleep\n2024-03-01,3,1');
+  await importInto(phone, 'Date,Mood,Sleep\n2024-03-01,3,10');
+  expect(phone.diary.entries).toHaveLength(2);
+});
+
+test('a Daylio backup adds nothing after the CSV of the same diary', async () => {
+  const phone = await TestPhone.open();
+  const csv =
+    'full_date,time,mood,activities,scales,note\n2024-03-01,08:15,foggy,,Sleep: 7/10,Slow start';
+  await importInto(phone, csv, levels(2));
+  await importInto(phone, createBackupWithCustomMood());
+  expect(phone.diary.entries).toHaveLength(1);
+});
+
+test('closing the preview returns to the questions with their answers', async () => {
+  const importer = await choose(await TestPhone.open(), sample('daylio-2019-custom-moods.csv'));
+  await importer.showPreview(levels(2));
+  importer.closePreview();
+  expect(importer.stage).toMatchObject({ at: 'questions', file: { answers: levels(2) } });
+});
+
+test('undo deletes the entries that had not loaded when it was requested', async () => {
+  const phone = await TestPhone.open();
+  const importer = await importInto(phone, daylio);
+  const past = importer.past[0]!;
+  await importer.undo({ ...past, entries: past.entries.slice(0, 2) });
+  expect(phone.diary.entries).toEqual([]);
 });
 
 test('an entry that was changed here is not added again, and one that was deleted is', async () => {

@@ -7,7 +7,7 @@ import { clockTime } from '../../../app/src/core/transfer/export/describeDiary';
 import { plainText } from '../../../app/src/core/transfer/import/plainText';
 import { readFile } from '../../../app/src/core/transfer/import/readFile';
 import { noise } from '../../support/testBytes';
-import { preview, sample, testPace } from './transfers';
+import { createBackupWithCustomMood, preview, sample, testPace } from './transfers';
 
 const expected: Record<string, object> = JSON.parse(String(sample('expected.json')));
 
@@ -61,6 +61,26 @@ describe('Daylio', () => {
       createdAt: '2024-01-03T00:19:00.000Z',
       note: expect.stringMatching(/^Long day, short walk\n\nSleep\sQuality:\s7\/10\spoints$/),
     });
+  });
+
+  const legacyHeader = 'year,date,weekday,time,mood,activities,note';
+
+  test('the weekday resolves the order of a date that a spreadsheet rewrote', async () => {
+    expect(await preview(`${legacyHeader}\n2024,01/03/2027,Wednesday,00:19,bad,,`)).toMatchObject({
+      questions: { dateOrder: null },
+      days: ['2024-01-03'],
+    });
+  });
+
+  test('a file is refused when a spreadsheet took its days for years', async () => {
+    const csv = `${legacyHeader}\n2023,01/12/2031,Sunday,10:05,bad,,`;
+    await expect(preview(csv)).rejects.toThrow(/“01\/12\/2031” is not a Sunday in 2023/);
+  });
+
+  test('a backup keeps the name of a custom mood in the note', async () => {
+    expect((await preview(createBackupWithCustomMood())).entries).toMatchObject([
+      { mood: 2, note: 'Slow start\n\nmood: foggy' },
+    ]);
   });
 
   test('a backup keeps its own day and zone, and nothing of its PIN', async () => {
@@ -121,6 +141,8 @@ describe('a refusal names the cause', () => {
     ['other JSON', () => '{"entries": []}', /not a whole Video Diary export/],
     ['a later export', () => '{"format":"video-diary","version":2,"entries":[]}', /Update the app/],
     ['an open quote', () => `${csv}\n2024-03-02,3,"so\n2024-03-03,3,"fine"`, /Row 3 opens a quot/],
+    ['an overlong row', () => csv + 'x'.repeat(2e6), /Row 2 is longer than 1,000,000 characters/],
+    ['millions of empty rows', () => csv + '\n'.repeat(3e6), /more than 200,000 rows/],
     ['too many rows', () => csv + '\n2024-03-01,4'.repeat(200_000), /more than 200,000 rows/],
   ])('%s', async (_, file, reason) => {
     await expect(preview(file())).rejects.toThrow(reason);

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { strToU8, zipSync } from 'fflate';
 import { bytesSource } from '../../../app/src/core/media/bytesSource';
 import { Exporter } from '../../../app/src/core/transfer/export/Exporter';
 import { Importer } from '../../../app/src/core/transfer/import/Importer';
@@ -16,6 +17,17 @@ const sourceOf = (file: File) =>
 
 export const sample = (name: string) =>
   readFileSync(new URL(`../../fixtures/import/${name}`, import.meta.url));
+
+/** A Daylio backup with one entry, at 08:15 on 1 March 2024. */
+export function createBackupWithCustomMood() {
+  const backup = {
+    customMoods: [{ id: 6, custom_name: 'foggy ', mood_group_id: 4 }],
+    dayEntries: [
+      { year: 2024, month: 2, day: 1, hour: 8, minute: 15, mood: 6, note: 'Slow start' },
+    ],
+  };
+  return zipSync({ 'backup.daylio': strToU8(btoa(JSON.stringify(backup))) });
+}
 
 export const testPace = () => new Pace(new TestClock(), new AbortController().signal);
 

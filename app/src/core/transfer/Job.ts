@@ -40,6 +40,10 @@ export class Job {
 
   readonly stop = (): void => this.running.abort();
 
+  clearFailure(): void {
+    this.set({ failure: null });
+  }
+
   private set(changes: Partial<Pick<Job, 'label' | 'fraction' | 'failure'>>): void {
     Object.assign(this, changes);
   }

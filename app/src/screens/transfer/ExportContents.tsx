@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { isClip } from '../../core/diary/records';
 import { counted } from '../../core/diary/text';
-import type { Exporter } from '../../core/transfer/export/Exporter';
+import { INCOMPLETE_RESTORE_WARNING, type Exporter } from '../../core/transfer/export/Exporter';
 import { Card } from '../../ui/Card';
 import { List, ListRow } from '../../ui/List';
 import { Text } from '../../ui/Text';
@@ -23,8 +23,7 @@ export const ExportContents = observer(function ExportContents({
   const remote = clips.filter((clip) => !clipFiles.hasVideo(clip)).length;
   const fetching = device.connection === 'mobile' ? 'over mobile data' : 'first';
   const cautions = [
-    !backup.restored &&
-      'Your diary has not been restored to this phone yet, so some may be missing.',
+    !backup.restored && INCOMPLETE_RESTORE_WARNING,
     remote > 0 &&
       (backup.reachable
         ? `${counted(remote, 'video')} will be fetched from your backup ${fetching}.`

@@ -27,14 +27,7 @@ export const ExportScreen = observer(function ExportScreen({ navigation }: Scree
       footer={
         <JobStatus job={job} spaceAdvice="Choose fewer dates, and export your diary in pieces.">
           {ready ? (
-            <>
-              <Button
-                icon="share-outline"
-                label="Save the ZIP"
-                onPress={() => void exporter.save()}
-              />
-              <TextButton label="Done" onPress={() => void exporter.discard()} />
-            </>
+            <SaveButtons exporter={exporter} />
           ) : (
             <Button label="Make my export" onPress={() => void exporter.exportEverything()} />
           )}
@@ -45,6 +38,21 @@ export const ExportScreen = observer(function ExportScreen({ navigation }: Scree
     </Screen>
   );
 });
+
+/** The second button deletes the ZIP, so it says "Done" only once the share sheet has been opened. */
+function SaveButtons({ exporter }: { exporter: Exporter }): ReactNode {
+  const [hasShared, setHasShared] = useState(false);
+  const saveArchive = (): void => void exporter.save().then(() => setHasShared(true));
+  return (
+    <>
+      <Button icon="share-outline" label="Save the ZIP" onPress={saveArchive} />
+      <TextButton
+        label={hasShared ? 'Done' : 'Discard without saving'}
+        onPress={() => void exporter.discard()}
+      />
+    </>
+  );
+}
 
 function Ready({ size, leftOut }: Exported): ReactNode {
   const formats = useFormats();
@@ -57,7 +65,7 @@ function Ready({ size, leftOut }: Exported): ReactNode {
             ? 'Your export is ready'
             : `Your export is ready, without ${counted(leftOut.length, 'video')}`
         }
-        detail={`It is ${formatBytes(size)}. Save it somewhere private, and let that finish. This phone’s copy is removed when you tap Done or go back.`}
+        detail={`It is ${formatBytes(size)}, and not encrypted. Save it somewhere private, and let that finish. This phone’s copy is removed when you leave this screen.`}
       />
       <Reasons
         title="Videos that are not in it"

@@ -30,7 +30,7 @@ export function ImportPreview({ importer, file, proposal }: Props): ReactNode {
   return (
     <Screen
       title="Preview"
-      onBack={() => importer.close()}
+      onBack={() => importer.closePreview()}
       footer={
         <JobStatus job={importer.job}>
           {action ? (
@@ -50,6 +50,11 @@ export function ImportPreview({ importer, file, proposal }: Props): ReactNode {
             <Text tone="muted">
               {`${formats.range({ from: days.at(0) ?? null, to: days.at(-1) ?? null })}, on ${counted(days.length, 'day')}`}
             </Text>
+            {skipped.length > 0 && (
+              <Text variant="small" tone="urgent">
+                {`${counted(skipped.length, 'row is', 'rows are')} left out. See why below.`}
+              </Text>
+            )}
             <MoodCounts entries={entries} />
           </>
         )}

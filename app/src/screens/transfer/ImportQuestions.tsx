@@ -88,11 +88,17 @@ function ScaleQuestion({ question, answers, onAnswer }: Asking<Questions['scale'
     worst: String(answers.scale?.worst ?? ''),
     best: String(answers.scale?.best ?? ''),
   });
+  // Validate on blur, because "1" is a prefix of "10".
+  const [isEditing, setIsEditing] = useState(false);
+  const isInvalid = !isEditing && typed.worst !== '' && typed.best !== '' && !answers.scale;
   const field = (end: keyof typeof typed): ReactNode => (
     <TextField
       label={`The number for the ${end} mood`}
       keyboardType={signedKeypad}
       value={typed[end]}
+      error={end === 'best' && isInvalid ? 'Enter two different numbers, such as 1 and 10.' : null}
+      onFocus={() => setIsEditing(true)}
+      onBlur={() => setIsEditing(false)}
       onChangeText={(text) => {
         const next = { ...typed, [end]: text };
         setTyped(next);

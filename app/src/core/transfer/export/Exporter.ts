@@ -11,6 +11,9 @@ import { documentContent } from './document';
 /** The share sheet can close before the app that was chosen has read the file. */
 const READING_TIME_MS = 2 * 60_000;
 
+export const INCOMPLETE_RESTORE_WARNING =
+  'Your diary has not been restored to this phone yet, so some may be missing.';
+
 export interface Exported {
   name: string;
   size: number;
@@ -47,6 +50,7 @@ export class Exporter {
 
   setRange(range: DayRange | null): void {
     this.range = range;
+    this.job.clearFailure();
   }
 
   async exportEverything(): Promise<void> {
@@ -79,7 +83,8 @@ export class Exporter {
   /** Hands the JSON alone to the share sheet. */
   async exportMetadata(): Promise<void> {
     if (!(await this.lock.confirm('Export your diary'))) return;
-    const { diary, ports } = this.context;
+    const { backup, diary, notices, ports } = this.context;
+    if (!backup.restored) notices.problem(INCOMPLETE_RESTORE_WARNING);
     await this.job.run('Gathering your entries', async (pace) => {
       await diary.replica.loading;
       const name = `video-diary-${today(ports.clock)}.json`;

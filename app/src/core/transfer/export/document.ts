@@ -20,7 +20,7 @@ export const documentContent =
     for (let start = 0; start < entries.length; start += ENTRIES_AT_A_TIME) {
       const some = entries.slice(start, start + ENTRIES_AT_A_TIME);
       await write(some.map((entry, index) => spell(entry, start + index)).join(''));
-      pace.report(start / entries.length);
+      pace.report((start + some.length) / entries.length);
       await pace.rest();
     }
     await write(closing);

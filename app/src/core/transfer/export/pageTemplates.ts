@@ -29,10 +29,11 @@ export const openingTemplate = `<!doctype html>
 
 export const entryTemplate = `{{#month}}<h2 id="{{id}}">{{name}}</h2>{{/month}}
 <article>
-<p class="muted">{{date}}{{#time}}, {{time}}{{/time}} · {{mood}}{{#exercise}} · {{exercise}}{{/exercise}}</p>
+<p class="muted">{{date}}{{#time}}, {{time}}{{/time}} · {{mood}}</p>
 {{#entry}}
 {{#private}}<details><summary>Private</summary>{{/private}}
 {{#title}}<h3 dir="auto">{{title}}</h3>{{/title}}
+{{#exercise}}<p class="muted">{{exercise}}</p>{{/exercise}}
 {{#note}}<p class="written" dir="auto">{{note}}</p>{{/note}}
 {{#tags}}<span class="tag">{{.}}</span> {{/tags}}
 {{#video}}<video controls preload="none" src="{{video}}"{{#thumbnail}} poster="{{thumbnail}}"{{/thumbnail}}></video>{{/video}}

@@ -96,16 +96,27 @@ export class Importer {
     });
   }
 
-  undo(past: PastImport): Promise<void> {
+  undo({ id }: PastImport): Promise<void> {
     return this.job.run('Undoing the import', async (pace) => {
-      await undoImport(past, this.context.diary, pace);
+      // Until the diary has loaded, `past` lists only the import's newest entries.
+      await this.context.diary.replica.loading;
+      const past = this.past.find((candidate) => candidate.id === id);
+      if (past) await undoImport(past, this.context.diary, pace);
       this.context.notices.info('The import was undone.');
     });
+  }
+
+  /** Returns to the questions, with their answers, if the file needed any. */
+  closePreview(): void {
+    const questions = this.answered({})?.reading.questions;
+    if (questions && !isAnswered(questions, firstAnswers(questions))) this.answer({});
+    else this.close();
   }
 
   /** Stops what is running, and lets go of the file. */
   close(): void {
     this.job.stop();
+    this.job.clearFailure();
     this.finish({ at: 'start' });
   }
 

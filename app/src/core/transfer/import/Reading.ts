@@ -14,6 +14,8 @@ export type Incoming = Moment &
     mood: Mood | null;
     /** The mood rests on an answer, which may have been another when the file was last imported. */
     moodAsked?: boolean;
+    /** The start of `note`: the file's own text, before any "Heading: value" lines were appended. */
+    baseNote?: string;
     /** Its id in the diary that exported it. */
     formerId?: string;
     video?: { member: ZipMember; container?: Container; durationSec: number };

@@ -85,10 +85,26 @@ function differsOnlyWhereChanged(
   return (
     (mood === row.of.mood || 'mood' in stamps || row.of.moodAsked === true) &&
     (live.title === row.title || 'title' in stamps) &&
-    (live.note === row.note || 'note' in stamps) &&
+    (live.note === row.note || 'note' in stamps || hasSameBaseNote(row, live)) &&
     (live.tags === row.tags ||
       Object.keys(stamps).some((field) => field.startsWith('tag:')) ||
       tagIds.some((id) => diary.replica.tables.tags.get(id)?.stamps?.name))
+  );
+}
+
+/**
+ * True if the notes differ only in that one import appended more values than the other. That depends
+ * on `keepsOtherColumns`, and on whether the file was Daylio's CSV or its backup.
+ */
+function hasSameBaseNote(row: Likeness<Incoming>, live: Likeness<Entry>): boolean {
+  if (row.of.baseNote === undefined || live.of.importId === undefined) return false;
+  const baseNote = fold(row.of.baseNote);
+  if (!live.note.startsWith(baseNote)) return false;
+  // The padding keeps "mood: 1" from matching "mood: 10".
+  const getSuffix = ({ note }: Likeness): string => `${note.slice(baseNote.length).trim()} `;
+  const [rowSuffix, liveSuffix] = [getSuffix(row), getSuffix(live)];
+  return (
+    rowSuffix.includes(liveSuffix) || (liveSuffix.includes(': ') && liveSuffix.includes(rowSuffix))
   );
 }
 

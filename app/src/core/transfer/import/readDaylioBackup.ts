@@ -15,7 +15,9 @@ const DECODE_STEP = 16 * 1024;
 
 /** Parsing drops everything else, such as the PIN, which Daylio stores in the clear. */
 const backupSchema = z.object({
-  customMoods: z.array(z.object({ id: z.number(), mood_group_id: z.number() })),
+  customMoods: z.array(
+    z.object({ id: z.number(), mood_group_id: z.number(), custom_name: z.string().nullish() }),
+  ),
   tags: z.array(z.object({ id: z.number(), name: z.string() })).default([]),
   dayEntries: z.array(z.unknown()),
 });
@@ -44,6 +46,10 @@ export async function readDaylioBackup(encoded: string, pace: Pace): Promise<Rea
   requireRowCount(dayEntries.length);
   // Daylio's groups run from 1, the best.
   const moodOf = new Map(customMoods.map((mood) => [mood.id, moods[5 - mood.mood_group_id]]));
+  // Daylio's own moods have no name here, and Android writes a missing string as "null".
+  const moodNames = new Map(
+    customMoods.map(({ id, custom_name: name }) => [id, name === 'null' ? '' : name?.trim()]),
+  );
   const tagNameOf = new Map(tags.map(({ id, name }) => [id, name]));
 
   const read = (raw: unknown, index: number): Incoming | Skipped => {
@@ -54,11 +60,14 @@ export async function readDaylioBackup(encoded: string, pace: Pace): Promise<Rea
     if (!moment) return skip('Its date is not in the calendar.');
     const mood = moodOf.get(entry.mood);
     if (!mood) return skip(`Its mood, on ${moment.day}, is not among the backup’s moods.`);
+    const baseNote = plainText(entry.note ?? '');
+    const moodName = moodNames.get(entry.mood);
     return {
       ...moment,
       mood,
       title: entry.note_title ?? '',
-      note: plainText(entry.note ?? ''),
+      note: moodName ? `${baseNote}\n\nmood: ${moodName}`.trim() : baseNote,
+      baseNote,
       tagNames: entry.tags?.flatMap((id) => tagNameOf.get(id) ?? []) ?? [],
       private: false,
     };

@@ -5,7 +5,7 @@ import { contentOf, type Content } from '../Content';
 import type { Pace } from '../Pace';
 import { Refusal } from '../Refusal';
 
-// fflate cannot seek, and the readers that can need web streams and `import()`, which Hermes lacks.
+// No ZIP library that we tried can seek, read ZIP64 and run on Hermes: see docs/import-export.md.
 // So the directory is read here, at the offsets of PKWARE's APPNOTE 4.3, and fflate inflates.
 
 const END = 0x06054b50;

@@ -37,6 +37,15 @@ describe('dates', () => {
     expect([entry!.day, clockTime(entry!)]).toEqual(['2024-03-31', '23:30']);
   });
 
+  test.each(['15/3 20h', '15. März 20 Uhr', '15 March 10 p.m.'])(
+    'the hour in %s is not parsed as a year',
+    async (date) => {
+      const { entries, skipped } = await preview(withDates('2024-03-31', date));
+      expect(entries).toHaveLength(1);
+      expect(skipped).toHaveLength(1);
+    },
+  );
+
   test('a column of times, where one that is not a time goes into the note', async () => {
     const times = ['9:03', '12:19 am', '12:05 PM', '8pm', '18.20', '7h05', '0.34375', 'morning'];
     const { entries } = await preview(
@@ -215,4 +224,9 @@ test('a long file loses nothing where it is cut into pieces', async () => {
   const notes = Array.from({ length: 9000 }, (_, n) => `"${n}", 🐢\n${'ż'.repeat(n % 90)}.`);
   const file = Papa.unparse(notes.map((Note) => ({ Date: '2024-03-01', Note, Mood: 3 })));
   expect((await preview(file)).entries.map(({ note }) => note)).toEqual(notes);
+});
+
+test('mood names that are not specific to one language require a mapping', async () => {
+  const { questions } = await preview(withMoods(['bien', 'horrible', 'regular']));
+  expect(questions.moodNames.map(({ name }) => name)).toEqual(['bien', 'horrible', 'regular']);
 });

@@ -123,6 +123,8 @@ export class DateColumn {
   }
 
   private partsOf(written: string, order: DateOrder): Parts {
+    // In "15/3 20h" the last number is an hour, and must not be parsed as the year.
+    if (/\d ?(h|uhr|[ap]\.? ?m\.?)$/.test(written)) return [];
     const numbers = /^(\d{4})(\d\d)(\d\d)$/.exec(written)?.slice(1) ?? written.match(/\d+/g) ?? [];
     const [a = '', b, c] = numbers;
     // The last such word, since a weekday comes first and "mar" is also a Tuesday.

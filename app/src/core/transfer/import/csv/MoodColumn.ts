@@ -5,12 +5,15 @@ import { importLimits } from '../importLimits';
 import type { Answers, Questions, Scale } from '../Reading';
 
 /** Daylio's own names, worst first. Any other name is the user's, who alone knows its level. */
+const englishDaylioNames = ['awful', 'bad', 'meh', 'good', 'rad'];
 const daylioNames = [
-  ['awful', 'bad', 'meh', 'good', 'rad'],
+  englishDaylioNames,
   ['okropnie', 'źle', 'tak sobie', 'dobrze', 'wspaniale'],
   ['malissimo', 'male', 'così così', 'bene', 'alla grande'],
   ['horrible', 'mauvais', 'mouais', 'bien', 'super'],
 ];
+/** Fewer matches do not identify a language: "bien" and "horrible" are both French and Spanish. */
+const MIN_LANGUAGE_MATCHES = 3;
 const ourNames = moods.map((mood) => fold(moodWords[mood]));
 
 const numeric = /^([+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d\d?)?)(?: ?(?:\/|of|out of) ?(\d+)| ?(%))?$/;
@@ -114,7 +117,10 @@ export class MoodColumn {
     }
     const matches = (names: string[]): number => written.filter((w) => names.includes(w)).length;
     if (matches(ourNames) === written.length) return ourNames;
-    return daylioNames.reduce((best, names) => (matches(names) > matches(best) ? names : best));
+    const bestMatch = daylioNames.reduce((best, names) =>
+      matches(names) > matches(best) ? names : best,
+    );
+    return matches(bestMatch) >= MIN_LANGUAGE_MATCHES ? bestMatch : englishDaylioNames;
   }
 }
 

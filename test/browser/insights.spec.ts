@@ -52,7 +52,7 @@ test('every point and bar opens its own entries', async ({ page, phone }) => {
   await opens('Top tags', /^walk, 1 entry/, ['Park']);
   await opens('Clips per week', /^9 Mar – 12 Mar 2026, 1 clip/, ['Tired']);
   await opens('Clips per week', /^6 Mar – 8 Mar 2026, 0 clips/, []);
-  await opens('Mood by weekday', /^Thursdays, Mood 3\.5/, ['Tired', 'Park']);
+  await opens('Mood by weekday', /^Thursday, Mood 3\.5/, ['Tired', 'Park']);
   await opens('Mood by time of day', /^Mornings, Mood 2\.0/, ['Tired']);
   await expect(card(phone, 'Mood by time of day')).toBeInViewport();
 

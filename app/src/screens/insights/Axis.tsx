@@ -26,7 +26,7 @@ export function Axis({ labels, spread }: Props): ReactNode {
           maxFontSizeMultiplier={1.1}
           adjustsFontSizeToFit
           numberOfLines={label.split(' ').length}
-          style={!spread && { flex: 1, minWidth: 0 }}
+          style={[{ fontSize: 12 }, !spread && { flex: 1, minWidth: 0 }]}
         >
           {label}
         </Text>

@@ -43,7 +43,7 @@ export function TextField({
   const focusedInputRef = useContext(FocusedInputContext);
   const isCovered = useIsCovered();
   const length = lengthOf(value);
-  const borderColor = error ? theme.urgent : focused ? theme.accent : theme.line;
+  const borderColor = error ? theme.urgent : focused ? theme.accent : theme.inputBorder;
 
   return (
     <Column gap={4}>

@@ -4,6 +4,7 @@ import { moodWords, type Mood } from '../../../app/src/core/diary/mood';
 import type { PhoneSettings } from '../../../dev/browser/Simulator';
 import type { SampleEntry } from '../../../dev/sample/addEntries';
 import { sampleDiary } from '../../../dev/sample/sampleDiary';
+import { setColorScheme } from './setColorScheme';
 
 export const EMAIL = 'diarist@example.com';
 export const PASSWORD = 'kettle window harbour moss';
@@ -144,7 +145,7 @@ export class Phone {
   /** axe finds nothing on the screen that is showing, light or dark. */
   async expectAccessible() {
     for (const colorScheme of ['dark', 'light'] as const) {
-      await this.page.emulateMedia({ colorScheme });
+      await setColorScheme(this.page, colorScheme);
       const { violations } = await new AxeBuilder({ page: this.page }).setLegacyMode().analyze();
       const found = violations.flatMap(({ id, nodes }) =>
         nodes.map(({ html }) => `${id}: ${html}`),

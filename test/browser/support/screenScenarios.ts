@@ -1,4 +1,4 @@
-import type { FileChooser } from '@playwright/test';
+import { expect, type FileChooser } from '@playwright/test';
 import type { TestServer } from '../../support/server';
 import { corruptMetadata } from './corruptMetadata';
 import { EMAIL, PASSWORD, type Phone } from './Phone';
@@ -21,6 +21,7 @@ export const screenScenarios = {
   Settings: visitSettingsScreens,
   import: visitImportScreens,
   'restore, export and account': visitAccountScreens,
+  'local diary recovery': visitLocalDiaryScreens,
 };
 
 /** Neither its date order nor its mood scale can be inferred. */
@@ -71,6 +72,7 @@ async function visitOnboardingScreens({ phone, server, checker }: ScenarioContex
   await phone.save();
   await checker.checkScreen('1 clip not backed up yet');
   await phone.page.context().clearPermissions();
+  await phone.launch();
   await phone.openTab('Record');
   await checker.checkScreen('Open settings');
 }
@@ -275,4 +277,27 @@ async function visitAccountScreens({ phone, anotherPhone, server, checker }: Sce
   await phone.field('Password').fill(PASSWORD);
   await checker.openScreen('Delete all data', 'Delete your account and diary?');
   await checker.openScreen('Delete for good', 'Create account');
+}
+
+async function visitLocalDiaryScreens({ phone, server, checker }: ScenarioContext) {
+  // Two sign-ups with the same credentials leave two diaries on the phone.
+  for (let count = 0; count < 2; count++) {
+    await phone.signUp();
+    await phone.seed([{ mood: 3 }]);
+    await phone.backedUp();
+    await server.sql('truncate accounts cascade');
+    await phone.launch();
+    await expect(phone.heading('Please sign in again')).toBeVisible();
+  }
+  await phone.field('Password').fill(PASSWORD);
+  await checker.openAndCloseScreen('Open the diary on this phone', 'Which diary?');
+
+  await phone.signUp();
+  await phone.page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new Error('Simulated indexedDB.open failure');
+    };
+  });
+  await phone.launch();
+  await checker.checkScreen('Your diary could not be opened just now');
 }

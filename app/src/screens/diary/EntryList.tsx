@@ -19,6 +19,16 @@ import { toggled } from './toggled';
 
 const CHECK_IN_BUTTON_ROOM = 76;
 const SCREENS_AHEAD = 5;
+const TYPICAL_ROW_HEIGHT = 88;
+const MIN_ROW_HEIGHT = 36;
+const SHORT_LIST_ROW_COUNT = 20;
+
+/**
+ * LegendList sizes its container pool once, from the initial row count and this estimate. A low
+ * estimate gives a short list enough containers for the rows that a restore or an import adds.
+ */
+const getEstimatedRowHeight = (rowCount: number): number =>
+  rowCount < SHORT_LIST_ROW_COUNT ? MIN_ROW_HEIGHT : TYPICAL_ROW_HEIGHT;
 
 const keyOf = (row: Row): string => row.id;
 const typeOf = (row: Row): string =>
@@ -54,7 +64,7 @@ export const EntryList = observer(function EntryList() {
       getItemType={typeOf}
       renderItem={renderRow}
       recycleItems
-      estimatedItemSize={88}
+      estimatedItemSize={getEstimatedRowHeight(rows.length)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}

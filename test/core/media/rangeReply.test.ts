@@ -54,7 +54,7 @@ test('reads nothing until asked, then one piece ahead, in pieces that grow to a 
   expect(file.reads).toHaveLength(2);
   await bodyOf(reply);
   expect(file.reads.slice(0, -1).map(([, length]) => length / KIB)).toEqual([
-    60, 128, 256, 512, 1024, 1024,
+    60, 64, 64, 64, 64, 128, 192, 256, 384, 576, 896, 1024,
   ]);
 });
 

@@ -15,19 +15,19 @@ export function readAhead(source: ByteSource, offset: number, length: number): P
 }
 
 /**
- * Reads from `start` up to `end`, one piece ahead of the caller. The pieces begin small, for a
- * quick first frame and a cheap seek, and double until round trips no longer matter.
+ * Reads from `start` up to `end`, one piece ahead of the caller. Each piece is half as long as all
+ * before it together. A player abandons its first request to fetch the index at the end of the
+ * file, and faster growth would queue that request behind unused read-ahead.
  */
 export function pieces(source: ByteSource, start = 0, end = source.size): NextPiece {
   const reads: Promise<Uint8Array>[] = [];
   let offset = start;
-  let length = SMALLEST;
   return async () => {
     while (reads.length < 2 && offset < end) {
-      const until = Math.min(end, offset - (offset % SMALLEST) + length);
+      const length = Math.min(Math.max((offset - start) / 2, SMALLEST), LARGEST);
+      const until = Math.min(end, Math.floor((offset + length) / SMALLEST) * SMALLEST);
       reads.push(readAhead(source, offset, until - offset));
       offset = until;
-      length = Math.min(2 * length, LARGEST);
     }
     return reads.shift() ?? null;
   };

@@ -1,5 +1,5 @@
-import { videoPath } from '@diary/protocol';
-import { expect, test } from 'vitest';
+import { userPrefix, videoPath } from '@diary/protocol';
+import { expect, test, vi } from 'vitest';
 import { TestPhone } from '../../support/TestPhone';
 
 const video = Uint8Array.from({ length: 200_000 }, (_, n) => n % 251);
@@ -89,4 +89,21 @@ test('Free up space succeeds when every store write fails', async () => {
   phone.store.refusesWrites = true;
   await phone.backup.upkeep.run('free');
   expect(phone.backup.upkeep.outcome).toMatchObject({ freedBytes: video.length, problem: null });
+});
+
+test('a lost video that the server still lists stays missing after the daily comparison', async () => {
+  const {
+    phone,
+    clips: [clip],
+  } = await phoneWithClips(1);
+  const { server, userId } = phone.account;
+  const staleListing = await server.list(userPrefix(userId));
+  vi.spyOn(server, 'list').mockResolvedValue(staleListing);
+  server.files.delete(videoPath(userId, clip.id));
+  await phone.session.clipFiles.removeVideo(clip);
+  await phone.backup.upkeep.run('check');
+
+  phone.ports.clock.wall += 2 * 24 * 3600_000;
+  await phone.backup.syncNow();
+  expect(phone.diary.clip(clip.id)?.remote).toBe('missing');
 });

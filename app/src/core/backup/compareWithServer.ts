@@ -2,6 +2,7 @@ import { thumbnailPath, userPrefix, videoPath } from '@diary/protocol';
 import { isClip, type Clip } from '../diary/records';
 import { inSlices } from '../inSlices';
 import type { BackupContext } from './BackupContext';
+import { getRemoteStateFromError } from './problems';
 import { uploadThumbnail } from './UploadQueue';
 
 /**
@@ -39,12 +40,28 @@ export async function compareWithServer(context: BackupContext): Promise<string[
     if (hasVideo(clip.id) && !hasThumbnail(clip.id) && device.mayUpload)
       await uploadThumbnail(context, clip, signal);
   }
-  mark(
-    'stored',
-    ({ id, remote }) => (remote === undefined || remote === 'missing') && hasVideo(id),
-  );
+  const verifiedIds = new Set<string>();
+  for (const { id, remote } of clips) {
+    const isUnconfirmed = remote === undefined || remote === 'missing';
+    if (isUnconfirmed && hasVideo(id) && (await canOpenVideo(context, id))) verifiedIds.add(id);
+  }
+  mark('stored', ({ id }) => verifiedIds.has(id));
 
   return diary.replica.tables.deleted.all
     .map(({ id }) => id)
     .filter((id) => hasVideo(id) || hasThumbnail(id));
+}
+
+/** The server's index can list a file that its storage has lost. */
+async function canOpenVideo(
+  { owner, media, signal }: BackupContext,
+  clipId: string,
+): Promise<boolean> {
+  try {
+    await media.open(videoPath(owner.userId, clipId), signal);
+    return true;
+  } catch (error) {
+    if (getRemoteStateFromError(error)) return false;
+    throw error;
+  }
 }

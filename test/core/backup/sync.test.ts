@@ -210,3 +210,21 @@ test('a deletion after an interrupted restore keeps the entries that had not arr
 
   expect((await TestPhone.open(phone.account)).diary.entries).toEqual(expectedEntries.slice(1));
 });
+
+test('the next round restores an edit lost to a rollback between the two writes of a round', async () => {
+  const phone = await longDiary();
+  const { server, userId } = phone.account;
+  const [editedEntry, deletedEntry] = phone.diary.entries;
+  phone.diary.edit(editedEntry.id, { mood: 5 });
+  await phone.backup.syncNow();
+  const previousMetaFile = server.files.get(metaPath(userId))!;
+
+  // A deletion moves the edit into meta.json and then empties meta.recent.json.
+  phone.diary.delete([deletedEntry.id]);
+  await phone.backup.syncNow();
+  server.files.set(metaPath(userId), previousMetaFile);
+
+  await phone.backup.syncNow();
+  const newPhone = await TestPhone.open(phone.account);
+  expect(newPhone.diary.entry(editedEntry.id)?.mood).toBe(5);
+});

@@ -19,8 +19,10 @@ export class World {
   /** Clips whose video must exist somewhere. */
   readonly recordings = new Set<string>();
   readonly deletedByUser = new Set<string>();
-  rolledBack = false;
+  private rolledBack = false;
 
+  /** The ETag of `meta.recent.json` after a rollback, until that version is overwritten. */
+  private restoredRecentEtag: string | undefined;
   private known = new Facts([]);
   private knownToServer = new Facts([]);
   private readonly decoded = new Map<string, Snapshot>();
@@ -40,11 +42,17 @@ export class World {
     await nextTurn();
     const [known, knownToServer] = await this.facts();
     assert.deepEqual(known.forgottenSince(this.known), [], 'a change was lost everywhere');
-    assert.deepEqual(
-      knownToServer.forgottenSince(this.knownToServer),
-      [],
-      'the backup lost a change',
-    );
+    if (this.restoredRecentEtag && this.restoredRecentEtag !== this.getRecentEtag()) {
+      // A round that spans the rollback can drop records that it had moved into the rolled-back
+      // `meta.json`. Its device still has them, and `finish` asserts that they are uploaded again.
+      this.restoredRecentEtag = undefined;
+    } else {
+      assert.deepEqual(
+        knownToServer.forgottenSince(this.knownToServer),
+        [],
+        'the backup lost a change',
+      );
+    }
     [this.known, this.knownToServer] = [known, knownToServer];
 
     for (const id of known.deleted)
@@ -52,6 +60,12 @@ export class World {
     for (const id of this.recordings)
       assert(this.deletedByUser.has(id) || this.hasVideo(id), `the last copy of ${id} went`);
     if (!this.rolledBack) this.checkUploaded();
+  }
+
+  async recordRollback() {
+    this.rolledBack = true;
+    this.restoredRecentEtag = this.getRecentEtag();
+    await this.acceptLosses();
   }
 
   /** After damage or a rollback, the promises cover whatever some phone or the server still has. */
@@ -128,6 +142,11 @@ export class World {
         `${id} is "uploaded" without its video, thumbnail and record`,
       );
     }
+  }
+
+  private getRecentEtag() {
+    const { server, userId } = this.account;
+    return server.files.get(recentMetaPath(userId))?.etag;
   }
 
   private hasVideo(id: string) {

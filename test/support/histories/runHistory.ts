@@ -97,8 +97,7 @@ function rollbacks(world: World): Step[] {
     async () => {
       files.clear();
       for (const [path, file] of world.dice.pick(backups)!) files.set(path, file);
-      world.rolledBack = true;
-      await world.acceptLosses();
+      await world.recordRollback();
     },
   ];
 }

@@ -19,19 +19,19 @@ const idOf = (name: string): string => name.slice(0, name.lastIndexOf('.'));
  * record of which are here, so there is no list to fall out of step with it.
  */
 export class ClipFiles {
-  /** Filling an observable set with thousands of names would be most of a launch. */
-  private readonly nameSet: Set<string>;
+  /** Built after the first rows. Their few lookups scan `initialNames`, which costs less. */
+  private nameSet: Set<string> | null = null;
   /** Separate atoms, so that a thumbnail's arrival does not render every Diary row again. */
   private readonly videosAtom = createAtom('ClipFiles.videos');
   private readonly thumbnailsAtom = createAtom('ClipFiles.thumbnails');
 
   constructor(
     private readonly folder: Folder,
-    names: string[],
+    private readonly initialNames: readonly string[],
     private readonly replica: Replica,
     private readonly videoTools: VideoTools,
   ) {
-    this.nameSet = new Set(names);
+    replica.onLoaded(() => this.getNameSet());
     replica.onLoaded(() => this.removeFilesOf(replica.tables.deleted.all));
     replica.onChange(({ ids }) =>
       this.removeFilesOf(ids.flatMap((id) => replica.tables.deleted.get(id) ?? [])),
@@ -53,7 +53,7 @@ export class ClipFiles {
   /** Every video here, with or without a record. */
   get videos(): Required<Video>[] {
     this.videosAtom.reportObserved();
-    return [...this.nameSet].flatMap((name) => {
+    return [...this.getNameSet()].flatMap((name) => {
       const container = name.slice(-3);
       return container === 'mp4' || container === 'mov' ? { id: idOf(name), container } : [];
     });
@@ -104,7 +104,11 @@ export class ClipFiles {
 
   private hasFile(name: string): boolean {
     this.getAtom(name).reportObserved();
-    return this.nameSet.has(name);
+    return this.nameSet ? this.nameSet.has(name) : this.initialNames.includes(name);
+  }
+
+  private getNameSet(): Set<string> {
+    return (this.nameSet ??= new Set(this.initialNames));
   }
 
   private getAtom(name: string): IAtom {
@@ -115,7 +119,7 @@ export class ClipFiles {
   private removeFilesOf(deleted: Video[]): void {
     for (const { id } of deleted) {
       for (const name of [`${id}.mp4`, `${id}.mov`, `${id}.jpg`])
-        if (this.nameSet.has(name)) this.remove(name).catch(() => {});
+        if (this.getNameSet().has(name)) this.remove(name).catch(() => {});
     }
   }
 
@@ -125,7 +129,7 @@ export class ClipFiles {
 
   private async create(name: string, write: (name: string) => Promise<void>): Promise<void> {
     await write(name);
-    this.nameSet.add(name);
+    this.getNameSet().add(name);
     this.getAtom(name).reportChanged();
     // The clip may have been deleted while its file was on the way.
     if (this.replica.isDeleted(idOf(name))) await this.remove(name);
@@ -133,7 +137,7 @@ export class ClipFiles {
 
   private async remove(name: string): Promise<void> {
     await this.folder.remove(name);
-    this.nameSet.delete(name);
+    this.getNameSet().delete(name);
     this.getAtom(name).reportChanged();
   }
 }

@@ -1,6 +1,7 @@
+import { findAxeViolations } from './support/findAxeViolations';
 import { ScreenChecker } from './support/ScreenChecker';
 import { screenScenarios } from './support/screenScenarios';
-import { test } from './support/test';
+import { expect, test } from './support/test';
 
 for (const [name, runScenario] of Object.entries(screenScenarios)) {
   test(`the ${name} screens have no axe violations, light or dark`, async ({
@@ -12,3 +13,9 @@ for (const [name, runScenario] of Object.entries(screenScenarios)) {
     await runScenario({ phone, anotherPhone, server, checker });
   });
 }
+
+test('findAxeViolations reports text with too little contrast', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.text('Sign in').evaluate(({ style }) => style.setProperty('color', 'white'));
+  expect(await findAxeViolations(page)).toEqual([expect.stringMatching(/^color-contrast: /)]);
+});

@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { moodWords, type Mood } from '../../../app/src/core/diary/mood';
 import type { PhoneSettings } from '../../../dev/browser/Simulator';
 import type { SampleEntry } from '../../../dev/sample/addEntries';
 import { sampleDiary } from '../../../dev/sample/sampleDiary';
+import { findAxeViolations } from './findAxeViolations';
 import { setColorScheme } from './setColorScheme';
 
 export const EMAIL = 'diarist@example.com';
@@ -146,11 +146,7 @@ export class Phone {
   async expectAccessible() {
     for (const colorScheme of ['dark', 'light'] as const) {
       await setColorScheme(this.page, colorScheme);
-      const { violations } = await new AxeBuilder({ page: this.page }).setLegacyMode().analyze();
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html}`),
-      );
-      expect(found, `axe, ${colorScheme}`).toEqual([]);
+      expect(await findAxeViolations(this.page), `axe, ${colorScheme}`).toEqual([]);
     }
   }
 

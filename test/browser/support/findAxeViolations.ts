@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+import axe from 'axe-core';
+
+declare const window: { axe?: typeof axe };
+
+/** Returns "rule: element" for each violation. Injects axe once per document, as that takes longer than a run. */
+export async function findAxeViolations(page: Page): Promise<string[]> {
+  const isInjected = await page.evaluate(() => window.axe !== undefined);
+  if (!isInjected) await page.addScriptTag({ content: axe.source });
+  return page.evaluate(async () => {
+    const { violations } = await window.axe!.run({ resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  });
+}

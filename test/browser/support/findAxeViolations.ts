@@ -8,7 +8,9 @@ export async function findAxeViolations(page: Page): Promise<string[]> {
   const isInjected = await page.evaluate(() => window.axe !== undefined);
   if (!isInjected) await page.addScriptTag({ content: axe.source });
   return page.evaluate(async () => {
-    const { violations } = await window.axe!.run({ resultTypes: ['violations'] });
+    // A toast has low contrast until it has finished fading in.
+    const exclude = '[data-testid=toastAnimatedContainer]:not([style*="opacity: 1;"])';
+    const { violations } = await window.axe!.run({ exclude }, { resultTypes: ['violations'] });
     return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   });
 }

@@ -42,7 +42,8 @@ export const TagInput = observer(function TagInput({
         value={tagText}
         limit={limits.tagName}
         readOnly={full}
-        style={full && { minWidth: 0 }}
+        // The unused input would otherwise wrap onto an empty line.
+        style={full && { position: 'absolute', width: 0, minWidth: 0 }}
         autoCapitalize="none"
         enterKeyHint="done"
         blurOnSubmit={tagText === ''}

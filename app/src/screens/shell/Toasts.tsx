@@ -50,7 +50,7 @@ export function Toasts({ covered }: { covered: boolean }): ReactNode {
   if (covered) return null;
   // It takes no touches, so it is never in the way of what it floats over.
   return (
-    <View style={{ position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' }}>
+    <View style={{ position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' }}>
       <Toast
         config={{ info: render, problem: render }}
         position="bottom"

@@ -9,7 +9,7 @@ export const FocusedInputContext = createContext<RefObject<HostInstance | null> 
 
 /**
  * Scrolls the focused input into view when `KeyboardAvoidingView` shrinks the viewport, or when the
- * content grows. React Native's iOS scroll view does neither.
+ * content grows. React Native's iOS scroll view does neither by default.
  */
 export function KeyboardAwareScrollView(props: ScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);

@@ -6,7 +6,7 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/theme';
-import { useKeyboardShown } from '../../ui/useKeyboardShown';
+import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
 import { ForgotPasswordButton } from '../account/fields';
 import { ForgottenPassword } from '../account/ForgottenPassword';
 import { useCore } from '../context';
@@ -18,7 +18,7 @@ export const LockScreen = observer(function LockScreen() {
   const { lock } = useCore();
   const [forgotten, setForgotten] = useState(false);
   const { field, button } = usePasswordUnlock('Unlock');
-  const keyboardShown = useKeyboardShown();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   // Only once: the prompt itself takes the app out of sight, so asking on every return would never end.
   const inSight = !useOutOfSight();
@@ -43,7 +43,7 @@ export const LockScreen = observer(function LockScreen() {
       }
     >
       <Column gap={24} style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
-        {!keyboardShown && (
+        {!isKeyboardVisible && (
           <Sunrise style={{ width: 200, height: 200, borderRadius: radius.round }} />
         )}
         <Text variant="heading" centered>

@@ -6,9 +6,9 @@ import { formatWeekday, weekdays } from '../dates/weekdays';
 export function reminderSummary({ settings, state }: Reminder, formats: Formats): string {
   if (!settings.on) return 'Off';
   if (state !== 'scheduled') return 'Not set up on this phone';
-  const chosen = weekdays.filter((weekday) => settings.weekdays.includes(weekday));
-  if (chosen.length === 0) return 'No days chosen';
-  const names = chosen.map((weekday) => formatWeekday(weekday, formats, 'shortWeekday'));
-  const days = chosen.length === weekdays.length ? 'Every day' : names.join(', ');
+  const selectedWeekdays = weekdays.filter((weekday) => settings.weekdays.includes(weekday));
+  if (selectedWeekdays.length === 0) return 'No days chosen';
+  const names = selectedWeekdays.map((weekday) => formatWeekday(weekday, formats, 'shortWeekday'));
+  const days = selectedWeekdays.length === weekdays.length ? 'Every day' : names.join(', ');
   return `${days} at ${formats.time(settings.minuteOfDay)}`;
 }

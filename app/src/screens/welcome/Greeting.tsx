@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { TextButton } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useKeyboardShown } from '../../ui/useKeyboardShown';
+import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
 import { useCore } from '../context';
 import { Sunrise } from './Sunrise';
 
@@ -26,10 +26,10 @@ const greetings = {
 export const Greeting = observer(function Greeting() {
   const { account } = useCore();
   const { height } = useWindowDimensions();
-  const keyboardShown = useKeyboardShown();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const returning = account.standing === 'refused' ? 'refused' : 'newcomer';
   const [heading, detail] = greetings[account.keychainUnreadable ? 'keychain' : returning];
-  if (keyboardShown) return null;
+  if (isKeyboardVisible) return null;
 
   return (
     <Column gap={4} style={{ flexGrow: 1 }}>

@@ -10,5 +10,5 @@ function subscribe(onChange: () => void) {
 }
 
 /** Whether the on-screen keyboard is visible. Screens hide their illustration while it is. */
-export const useKeyboardShown = (): boolean =>
+export const useIsKeyboardVisible = (): boolean =>
   useSyncExternalStore(subscribe, () => Keyboard.isVisible());

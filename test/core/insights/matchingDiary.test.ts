@@ -6,13 +6,14 @@ import { isClip } from '../../../app/src/core/diary/records';
 import { filterMonths, noFilter, type Filter } from '../../../app/src/core/diary/search';
 import { calendarOf } from '../../../app/src/core/insights/calendar';
 import { graphsOf } from '../../../app/src/core/insights/graphs';
-import { patternsOf } from '../../../app/src/core/insights/patterns';
+import { computePatterns } from '../../../app/src/core/insights/patterns';
 import { ranges } from '../../../app/src/core/insights/ranges';
 import { seriesOf } from '../../../app/src/core/insights/series';
 import { totalOf, type Tally } from '../../../app/src/core/insights/tally';
 import { units } from '../../../app/src/core/insights/units';
 import { TestPhone } from '../../support/TestPhone';
 import { TODAY } from './diaryOf';
+import { WEEKDAY_NAMES } from './weekdayNames';
 
 const HOUR_MS = 3_600_000;
 
@@ -47,7 +48,7 @@ test('every plotted number can be worked out from the entries that it opens', as
       );
 
     const graphs = graphsOf(diary.entries, diary.tags.byId, range, TODAY)!;
-    const { weekdays, times } = patternsOf(graphs);
+    const { weekdays, times } = computePatterns(graphs, WEEKDAY_NAMES);
     const days = graphs.span;
     for (const tag of graphs.tags) expectToOpen(tag, { days, tagIds: [tag.subject.id] });
     for (const time of [...weekdays, ...times]) expectToOpen(time, { days, only: time.subject });

@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { addDays } from '../../../app/src/core/diary/days';
 import type { Mood } from '../../../app/src/core/diary/mood';
-import { patternsOf } from '../../../app/src/core/insights/patterns';
+import { computePatterns } from '../../../app/src/core/insights/patterns';
 import { Dice } from '../../support/histories/Dice';
 import { graphsFor, TODAY, type Sketch } from './diaryOf';
+import { WEEKDAY_NAMES } from './weekdayNames';
 
 const DIARIES = 1000;
 const PLANTED = 30;
@@ -32,7 +33,7 @@ function chance(seed: number) {
 }
 
 const observed = (sketches: Sketch[]) =>
-  patternsOf(graphsFor(sketches)).observations.map(
+  computePatterns(graphsFor(sketches), WEEKDAY_NAMES).observations.map(
     ({ group: { subject }, direction }) =>
       `${'name' in subject ? subject.name : subject.label} ${direction}`,
   );
@@ -77,7 +78,7 @@ describe('on 1,000 diaries of 200 entries', () => {
             ? { ...entry(), day: days[7 * below(30)], mood: mood(2) }
             : { ...entry(), day: days[7 * below(30) + 1 + below(6)] },
         ),
-      'Thursdays lower',
+      'Thursday lower',
     );
     expect(share).toBeGreaterThanOrEqual(0.8);
   });
@@ -88,7 +89,7 @@ test('an observation carries its own count and that of the rest', () => {
     day: days[ago],
     ...(ago < 9 && { mood: 5, tagIds: ['walk'] }),
   }));
-  expect(patternsOf(graphsFor(sketches)).observations).toMatchObject([
+  expect(computePatterns(graphsFor(sketches), WEEKDAY_NAMES).observations).toMatchObject([
     { group: { count: 9, sum: 45 }, rest: { count: 21, sum: 63 }, direction: 'higher' },
   ]);
 });

@@ -2,7 +2,7 @@ import type { Tag } from '../diary/records';
 import type { Graphs } from './graphs';
 import type { Group } from './Group';
 import { observationsOf, type Observation } from './observations';
-import { byTimeOfDay, byWeekday, type Recurring } from './rhythms';
+import { byTimeOfDay, groupByWeekday, type Recurring, type WeekdayName } from './rhythms';
 
 export interface Patterns {
   weekdays: Group<Recurring>[];
@@ -10,8 +10,9 @@ export interface Patterns {
   observations: Observation<Tag | Recurring>[];
 }
 
-export function patternsOf(graphs: Graphs): Patterns {
-  const [weekdays, times] = [byWeekday(graphs.entries), byTimeOfDay(graphs.entries)];
+export function computePatterns(graphs: Graphs, weekdayNames: WeekdayName[]): Patterns {
+  const weekdays = groupByWeekday(graphs.entries, weekdayNames);
+  const times = byTimeOfDay(graphs.entries);
   const groups = [...graphs.tags, ...weekdays, ...times];
   return { weekdays, times, observations: observationsOf<Tag | Recurring>(graphs, groups) };
 }

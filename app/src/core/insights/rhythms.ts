@@ -16,9 +16,10 @@ export type Recurring = NonNullable<Filter['only']> & {
 
 type Names = Omit<Recurring, 'test'>;
 
-const weekdays = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'].map(
-  (name): Names => ({ label: `${name}s`, short: name.slice(0, 3), when: `on ${name}s` }),
-);
+export interface WeekdayName {
+  long: string;
+  short: string;
+}
 
 /** Each lasts until the next begins. */
 export const timesOfDay = [
@@ -37,10 +38,18 @@ const timeOfHour = Array.from({ length: 24 }, (_, hour) => {
 /** On the clock where the entry was made. */
 const hourOf = (entry: Entry): number => ((Math.floor(wallTime(entry) / HOUR_MS) % 24) + 24) % 24;
 
-/** Monday first. */
-export function byWeekday(entries: readonly Entry[]): Group<Recurring>[] {
+/** `weekdayNames` and the result both start on Monday. */
+export function groupByWeekday(
+  entries: readonly Entry[],
+  weekdayNames: WeekdayName[],
+): Group<Recurring>[] {
+  const groupNames = weekdayNames.map(({ long, short }) => ({
+    label: long,
+    short,
+    when: `on a ${long}`,
+  }));
   let known: { day: Day; weekday: number } | undefined;
-  return grouped(entries, weekdays, ({ day }) => {
+  return grouped(entries, groupNames, ({ day }) => {
     if (known?.day !== day) known = { day, weekday: weekdayOf(day) };
     return known.weekday;
   });

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import type { Graphs } from '../../core/insights/graphs';
+import { computePatterns } from '../../core/insights/patterns';
 import { timesOfDay } from '../../core/insights/rhythms';
 import { Text } from '../../ui/Text';
 import { useFormats } from '../context';
+import { getWeekdayNames } from '../dates/weekdays';
 import { ClipsCard } from './ClipsCard';
-import { getLocalizedPatterns } from './getLocalizedPatterns';
 import { MoodCard } from './MoodCard';
 import { ObservationCard } from './ObservationCard';
 import { RhythmCard } from './RhythmCard';
@@ -13,7 +14,7 @@ import { MoodByTagCard, TopTagsCard } from './TagCards';
 /** Everything that follows the chosen range. */
 export const Trends = memo(function Trends({ graphs }: { graphs: Graphs }) {
   const formats = useFormats();
-  const { weekdays, times, observations } = getLocalizedPatterns(graphs, formats);
+  const { weekdays, times, observations } = computePatterns(graphs, getWeekdayNames(formats));
   const { span } = graphs;
   return (
     <>

@@ -70,8 +70,9 @@ body :not(.panel) {
   line-height: var(--scaled-line-height) !important;
 }
 
-/* Yoga lets text shrink below its longest word, which CSS does not by default. */
-[dir] {
+/* Yoga's defaults for text, icons included. CSS has `flex-shrink: 1` and `min-width: auto`. */
+:where([dir]) {
+  flex-shrink: 0;
   min-width: 0;
 }
 

@@ -235,3 +235,21 @@ test("the operator's erasure can be stopped, and the user's own reaches every ph
   await expect(phone.button('Create account')).toBeVisible();
   await expect(phone.button('Open the diary on this phone')).toBeHidden();
 });
+
+test('a clip is no longer shown as uploaded after its account is deleted on another phone', async ({
+  phone,
+  anotherPhone,
+}) => {
+  await phone.signUp();
+  await phone.seed([clip]);
+  await phone.backedUp();
+  const otherPhone = await anotherPhone();
+  await otherPhone.signIn();
+  await otherPhone.page.evaluate(
+    (password) => window.dev.core.account.deleteAll(password),
+    PASSWORD,
+  );
+
+  await phone.launch();
+  await expect(phone.entries).toHaveAccessibleName(/, Local$/);
+});

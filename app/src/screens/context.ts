@@ -26,5 +26,7 @@ export const useFormats = (): Formats => useProvided(AppContext).formats;
 export const useOpenHelp = (): (() => void) => useProvided(AppContext).openHelp;
 export const useSession = (): Session => useProvided(OpenSession);
 
-/** False for a diary opened without its server, or whose account was deleted. Call it in an `observer`. */
-export const useIsSignedIn = (): boolean => useCore().account.standing === 'connected';
+export type AccountState = Core['account']['standing'];
+
+/** Call it in an `observer`. */
+export const useAccountState = (): AccountState => useCore().account.standing;

@@ -13,7 +13,7 @@ import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout';
-import { useFormats, useIsSignedIn, useSession } from '../context';
+import { useAccountState, useFormats, useSession } from '../context';
 import { getEntryTitle } from './getEntryTitle';
 import { Thumbnail } from './Thumbnail';
 import { getUnavailableLabel, uploadWords } from './uploadWords';
@@ -41,7 +41,7 @@ export const EntryCard = observer(function EntryCard({
   const session = useSession();
   const theme = useTheme();
   const isCompact = useIsCompactLayout();
-  const isSignedIn = useIsSignedIn();
+  const accountState = useAccountState();
   const date = useFormats().moment(entry, showsYear ? 'shortWithYear' : 'withWeekday');
 
   const clip = isClip(entry) ? entry : null;
@@ -50,10 +50,10 @@ export const EntryCard = observer(function EntryCard({
   const note = entry.private || clip ? '' : oneLine(entry.note.slice(0, 160));
   const tags = entry.private ? [] : session.diary.tags.of(entry);
 
-  const upload = clip && uploadWords(clip, session, isSignedIn);
+  const upload = clip && uploadWords(clip, session, accountState);
   const outOfReach =
     clip?.remote === 'stored' && !session.backup.reachable && !session.clipFiles.hasVideo(clip);
-  const status = outOfReach ? getUnavailableLabel(isSignedIn) : upload?.title;
+  const status = outOfReach ? getUnavailableLabel(accountState) : upload?.title;
   const spoken = [
     title,
     date,

@@ -5,13 +5,13 @@ import type { Clip } from '../../core/diary/records';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/List';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { useIsSignedIn, useSession } from '../context';
+import { useAccountState, useSession } from '../context';
 import { uploadWords } from './uploadWords';
 
 /** Where the video is, with Retry after a failure and a way to keep a remote one here. */
 export const UploadRows = observer(function UploadRows({ clip }: { clip: Clip }) {
   const session = useSession();
-  const isSignedIn = useIsSignedIn();
+  const accountState = useAccountState();
   const { backup, clipFiles, notices } = session;
   const upload = backup.uploads.stateOf(clip);
   const downloaded = backup.downloads.fractionOf(clip);
@@ -47,7 +47,7 @@ export const UploadRows = observer(function UploadRows({ clip }: { clip: Clip })
 
   return (
     <>
-      <ListRow {...uploadWords(clip, session, isSignedIn)} />
+      <ListRow {...uploadWords(clip, session, accountState)} />
       {action && <View style={{ paddingBottom: 12 }}>{action}</View>}
     </>
   );

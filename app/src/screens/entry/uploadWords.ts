@@ -2,6 +2,7 @@ import { problemWords } from '../../core/backup/problems';
 import type { Clip } from '../../core/diary/records';
 import type { SessionContext } from '../../core/SessionContext';
 import type { IconName } from '../../ui/Icon';
+import type { AccountState } from '../context';
 
 interface UploadWords {
   icon: IconName;
@@ -11,18 +12,28 @@ interface UploadWords {
 }
 
 /** The label for a remote-only clip while `backup.reachable` is false. */
-export const getUnavailableLabel = (isSignedIn: boolean): string =>
-  isSignedIn ? 'Available when online' : 'Available when signed in';
+export function getUnavailableLabel(accountState: AccountState): string {
+  if (accountState === 'connected') return 'Available when online';
+  if (accountState === 'deleted') return 'Deleted with the account';
+  return 'Available when signed in';
+}
 
 /** Where a clip's video is, in words. */
 export function uploadWords(
   clip: Clip,
   { backup, clipFiles, device }: SessionContext,
-  isSignedIn: boolean,
+  accountState: AccountState,
 ): UploadWords {
   const here = clipFiles.hasVideo(clip);
   const upload = backup.uploads.stateOf(clip);
 
+  // `clip.remote` is stale once the account is deleted, because sync has stopped.
+  if (accountState === 'deleted') {
+    const detail = 'Your backup was deleted with the account.';
+    return here
+      ? { icon: 'phone-portrait-outline', title: 'Local', detail }
+      : { icon: 'alert-circle-outline', title: 'Not on this phone', detail };
+  }
   if (upload.state === 'uploaded') {
     const detail = here
       ? 'Encrypted in your backup, and on this phone.'
@@ -58,8 +69,9 @@ export function uploadWords(
   return {
     icon: 'phone-portrait-outline',
     title: 'Local',
-    detail: isSignedIn
-      ? `Saved on this phone. It will be backed up ${when}.`
-      : 'Saved on this phone. Nothing is backed up while you are signed out.',
+    detail:
+      accountState === 'connected'
+        ? `Saved on this phone. It will be backed up ${when}.`
+        : 'Saved on this phone. Nothing is backed up while you are signed out.',
   };
 }

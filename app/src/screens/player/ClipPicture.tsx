@@ -4,7 +4,7 @@ import { problemOf, problemWords, type Problem } from '../../core/backup/problem
 import type { Clip } from '../../core/diary/records';
 import { TextButton } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { useIsSignedIn, useSession } from '../context';
+import { useAccountState, useSession } from '../context';
 import { getUnavailableLabel } from '../entry/uploadWords';
 import { NoPicture } from './NoPicture';
 import { FilePicture, Picture } from './Picture';
@@ -18,12 +18,12 @@ interface Props {
 /** A clip's video from wherever it is, or the reason that it cannot be shown. */
 export const ClipPicture = observer(function ClipPicture({ clip, playhead }: Props) {
   const { clipFiles, backup } = useSession();
-  const isSignedIn = useIsSignedIn();
+  const accountState = useAccountState();
   const uri = clipFiles.videoUri(clip);
 
   if (uri !== null) return <FilePicture uri={uri} playhead={playhead} />;
   if (!backup.reachable)
-    return <NoPicture icon="cloud-offline-outline" title={getUnavailableLabel(isSignedIn)} />;
+    return <NoPicture icon="cloud-offline-outline" title={getUnavailableLabel(accountState)} />;
   if (!clip.remote) return <NoPicture icon="time-outline" title="This video has not arrived yet" />;
   return <RemotePicture clip={clip} playhead={playhead} />;
 });

@@ -9,7 +9,7 @@ import { counted } from '../../core/diary/text';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { useIsSignedIn, useSession } from '../context';
+import { useAccountState, useSession } from '../context';
 import { getUnavailableLabel } from '../entry/uploadWords';
 import { useAttempt } from '../useAttempt';
 
@@ -26,7 +26,7 @@ export const StartButton = observer(function StartButton({
   label = 'Present',
 }: Props) {
   const session = useSession();
-  const isSignedIn = useIsSignedIn();
+  const accountState = useAccountState();
   const { name, params } = useRoute();
   const attempt = useAttempt();
   const [preparation] = useState(() => new Preparation(session));
@@ -60,8 +60,8 @@ export const StartButton = observer(function StartButton({
       return {
         title: `${counted(missing, 'clip is', 'clips are')} not on this phone`,
         message:
-          problem === 'network' || !isSignedIn
-            ? `${getUnavailableLabel(isSignedIn)}.`
+          problem === 'network' || accountState !== 'connected'
+            ? `${getUnavailableLabel(accountState)}.`
             : problemWords[problem],
         confirmLabel: 'Try again',
         children: (opensOnSummary || missing < clips.length) && (

@@ -15,7 +15,7 @@ import { Problem } from '../../ui/Problem';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useFormats, useIsSignedIn, useSession } from '../context';
+import { useAccountState, useFormats, useSession, type AccountState } from '../context';
 import { EntryPreviewList } from '../entry/EntryPreviewList';
 import type { ScreenProps } from '../routes';
 import { backupSummary } from './backupSummary';
@@ -25,7 +25,7 @@ import { StorageRow } from './StorageRow';
 export const BackupScreen = observer(function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const session = useSession();
   const formats = useFormats();
-  const isSignedIn = useIsSignedIn();
+  const accountState = useAccountState();
   const { backup } = session;
   const { problem, reachable, uploads, upkeep } = backup;
   const removable = upkeep.removable.length;
@@ -39,7 +39,7 @@ export const BackupScreen = observer(function BackupScreen({ navigation }: Scree
     <Screen title="Backup and space" onBack={() => navigation.goBack()}>
       <List>
         <ListRow
-          {...getBackupStatus(backup, isSignedIn)}
+          {...getBackupStatus(backup, accountState)}
           detail={backupSummary(session, formats)}
         />
         <StorageRow />
@@ -69,8 +69,14 @@ export const BackupScreen = observer(function BackupScreen({ navigation }: Scree
   );
 });
 
-function getBackupStatus(backup: Backup, isSignedIn: boolean): { icon: IconName; title: string } {
-  if (!isSignedIn) return { icon: 'cloud-offline-outline', title: 'Stopped while signed out' };
+function getBackupStatus(
+  backup: Backup,
+  accountState: AccountState,
+): { icon: IconName; title: string } {
+  if (accountState === 'deleted')
+    return { icon: 'cloud-offline-outline', title: 'Deleted with the account' };
+  if (accountState !== 'connected')
+    return { icon: 'cloud-offline-outline', title: 'Stopped while signed out' };
   if (!backup.reachable)
     return { icon: 'cloud-offline-outline', title: 'Waiting for a connection' };
   if (backup.problem || backup.waitingCount > 0)

@@ -5,7 +5,7 @@ import { CrisisPlan } from './care/CrisisPlan';
 import { Reminder } from './care/Reminder';
 import type { Device } from './Device';
 import { Browsing } from './diary/Browsing';
-import { ClipFiles } from './diary/ClipFiles';
+import { ClipFiles, openClipDirectories, type ClipDirectories } from './diary/ClipFiles';
 import { Diary } from './diary/Diary';
 import { Replica } from './diary/Replica';
 import { fingerprint, storeKey } from './encryption/derive';
@@ -42,26 +42,26 @@ export class Session implements SessionContext {
     sweepScratch(files);
     const key = storeKey(owner.root);
     const id = fingerprint(key);
-    const [store, fileNames] = await Promise.all([
+    const [store, directories] = await Promise.all([
       stores.openEncrypted(id, key),
-      files.folder(id).names(),
+      openClipDirectories(files, id),
     ]);
-    return new Session(id, owner, surroundings, store, fileNames);
+    return new Session(id, owner, surroundings, store, directories);
   }
 
   private constructor(
-    /** Names the store and the folder. */
+    /** Names the store and the clip directories. */
     readonly id: string,
     owner: Owner,
     { ports, device, notices }: Surroundings,
     rawStore: KeyValueStore,
-    fileNames: string[],
+    directories: ClipDirectories,
   ) {
     const { signal } = this;
     const store = writableUntil(signal, rawStore);
     const replica = new Replica(store, ports);
     const diary = new Diary(replica);
-    const clipFiles = new ClipFiles(ports.files.folder(id), fileNames, replica, ports.videoTools);
+    const clipFiles = new ClipFiles(directories, replica, ports.videoTools);
     const media = new EncryptedMediaStore(owner.media(store), owner.root, store, ports);
     replica.loading.catch(() => {
       if (!signal.aborted)
@@ -102,7 +102,7 @@ export class Session implements SessionContext {
   async erase(): Promise<void> {
     this.dispose();
     await this.drafts.clearCameraCache();
-    await this.ports.files.folder(this.id).erase();
+    await this.clipFiles.eraseDirectories();
     await this.ports.stores.erase(this.id);
   }
 }

@@ -112,3 +112,10 @@ test('its export imports as the same diary', async () => {
   expect(described(phone.session)).toEqual(described((await updatedPhone()).session));
   await expectVideos(phone.session, phone.ports);
 });
+
+test('the stored thumbnails are found', async () => {
+  const { session } = await updatedPhone();
+  const clips = session.diary.entries.filter(isClip);
+  const results = await Promise.all(clips.map((clip) => session.clipFiles.hasThumbnail(clip)));
+  expect(results).toEqual([true, true]);
+});

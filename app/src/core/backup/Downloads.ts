@@ -82,8 +82,8 @@ export class Downloads {
   async fetchThumbnail(clip: Clip, signal: AbortSignal): Promise<void> {
     const { clipFiles, media, owner, device } = this.context;
     await clipFiles.makeThumbnail(clip);
-    if (clipFiles.thumbnailUri(clip) !== null || !device.online || !owner.connected || !clip.remote)
-      return;
+    if (await clipFiles.hasThumbnail(clip)) return;
+    if (!device.online || !owner.connected || !clip.remote) return;
     await media
       .read(thumbnailPath(owner.userId, clip.id), null, signal)
       .then((file) =>

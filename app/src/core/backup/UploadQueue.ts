@@ -205,7 +205,7 @@ export async function uploadThumbnail(
   clip: Clip,
   signal: AbortSignal,
 ): Promise<void> {
-  if (clipFiles.thumbnailUri(clip) === null) return;
+  if (!(await clipFiles.hasThumbnail(clip))) return;
   await media.put(
     thumbnailPath(owner.userId, clip.id),
     await clipFiles.openThumbnail(clip),

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions, phoneOptions } from './test/browser/support/chromium';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   globalSetup: './test/browser/support/globalSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() >= 4 ? 3 : 2,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   // Far above what a passing test needs, so that a busy machine fails nothing.

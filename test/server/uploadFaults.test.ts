@@ -81,8 +81,13 @@ onEachStorage({}, (suite) => {
 
   it('stops a writer whose lock went with its database connection', async () => {
     const upload = await underWay(suite);
-    const { answer } = await upload.stall();
+    const replicaClient = upload.phone.at(await suite.replica());
+    const { outgoing, answer } = await upload.stall();
     await suite.server.cutDatabaseConnections();
+    await eventually(() => upload.expectToResume(replicaClient));
+
+    // These zeros would corrupt the finished file if the stalled request could still write.
+    outgoing.end(Buffer.alloc(PART - 1000));
     await answer;
     await eventually(() => upload.expectToResume());
   });

@@ -28,13 +28,13 @@ export function inRanges(
   return inSlices(starts, clock, (start) => work(start, start + step));
 }
 
-/** For asynchronous loops. The returned function yields once the current slice has run out. */
-export function createYieldPoint(clock: Clock): () => Promise<void> {
-  let sliceEnd = clock.monotonic() + SLICE_MS;
+/** For asynchronous loops. The returned function yields once `sliceMs` has passed since it last did. */
+export function createYieldPoint(clock: Clock, sliceMs: number = SLICE_MS): () => Promise<void> {
+  let sliceEnd = clock.monotonic() + sliceMs;
   return async () => {
     if (clock.monotonic() < sliceEnd) return;
     await giveWay(clock);
-    sliceEnd = clock.monotonic() + SLICE_MS;
+    sliceEnd = clock.monotonic() + sliceMs;
   };
 }
 

@@ -1,18 +1,18 @@
-import { giveWay, inSlices } from '../inSlices';
+import { createYieldPoint, inSlices } from '../inSlices';
 import type { Clock } from '../ports/Clock';
 
-const REST_AFTER_MS = 24;
+const YIELD_INTERVAL_MS = 24;
 
 /** How long work shares the thread with the screen: it rests, says how far it is, and can be stopped. */
 export class Pace {
-  private restedAt: number;
+  private readonly yieldIfDue: () => Promise<void>;
 
   constructor(
     readonly clock: Clock,
     readonly signal: AbortSignal,
     readonly report: (fraction: number) => void = () => {},
   ) {
-    this.restedAt = clock.monotonic();
+    this.yieldIfDue = createYieldPoint(clock, YIELD_INTERVAL_MS);
   }
 
   /** For a step that takes the work from one fraction to another. */
@@ -22,10 +22,7 @@ export class Pace {
 
   /** Rejects once the work has been stopped. */
   async rest(): Promise<void> {
-    if (this.clock.monotonic() - this.restedAt > REST_AFTER_MS) {
-      await giveWay(this.clock);
-      this.restedAt = this.clock.monotonic();
-    }
+    await this.yieldIfDue();
     this.throwIfStopped();
   }
 
